@@ -1,0 +1,19 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium(): string {
+  const candidates = EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true }));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => path !== null);
+  if (executablePath === undefined) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(", ")} is on PATH, and CHROMIUM_PATH is unset`,
+    );
+  }
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
+}
