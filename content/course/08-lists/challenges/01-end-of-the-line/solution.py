@@ -1,0 +1,5 @@
+stops = input().split()
+
+print("From", stops[0])
+print("To", stops[-1])
+print("Stops:", len(stops))

@@ -1,0 +1,3 @@
+stops = input().split()
+
+# Print the three lines.

@@ -1,0 +1,6 @@
+acts = input().split()
+
+if len(acts) == 0:
+    print("No acts")
+for number, act in enumerate(acts, 1):
+    print(f"{number}. {act}")

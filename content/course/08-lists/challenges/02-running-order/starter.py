@@ -1,0 +1,4 @@
+acts = input().split()
+
+for act in acts:
+    print(act)

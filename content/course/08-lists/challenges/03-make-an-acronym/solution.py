@@ -1,0 +1,6 @@
+phrase = input()
+
+letters = []
+for word in phrase.split():
+    letters.append(word[0].upper())
+print(".".join(letters) + ".")

@@ -1,0 +1,3 @@
+phrase = input()
+
+# Split the phrase into words.

@@ -1,0 +1,5 @@
+words = input().split()
+scores = [int(word) for word in words]
+
+scores.sort()
+print(sum(scores[1:-1]))

@@ -1,0 +1,4 @@
+players = input().split()
+turns = int(input())
+
+# Rotate the players, then print them.

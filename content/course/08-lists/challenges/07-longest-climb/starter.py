@@ -1,0 +1,4 @@
+words = input().split()
+heights = [int(word) for word in words]
+
+# Find and print the longest climb.

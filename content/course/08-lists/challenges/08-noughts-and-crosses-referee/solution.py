@@ -1,0 +1,23 @@
+board = []
+for i in range(3):
+    board.append(input().split())
+
+lines = board.copy()
+down = []
+up = []
+for i in range(3):
+    lines.append([r[i] for r in board])
+    down.append(board[i][i])
+    up.append(board[i][2 - i])
+lines.append(down)
+lines.append(up)
+
+open_rows = [r for r in board if "." in r]
+if ["X", "X", "X"] in lines:
+    print("X wins")
+elif ["O", "O", "O"] in lines:
+    print("O wins")
+elif len(open_rows) > 0:
+    print("Play on")
+else:
+    print("Draw")
