@@ -1,0 +1,10 @@
+cities = {
+    "LIM": "Lima",
+    "LIS": "Lisbon",
+    "NBO": "Nairobi",
+    "OSL": "Oslo",
+}
+code = input()
+
+code = code.upper()
+print(cities.get(code, "Unknown airport"))

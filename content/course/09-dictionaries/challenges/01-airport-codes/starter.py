@@ -1,0 +1,9 @@
+cities = {
+    "LIM": "Lima",
+    "LIS": "Lisbon",
+    "NBO": "Nairobi",
+    "OSL": "Oslo",
+}
+code = input()
+
+# Print the city.

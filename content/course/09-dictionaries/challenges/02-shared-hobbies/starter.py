@@ -1,0 +1,4 @@
+first = input().split()
+second = input().split()
+
+# Print the shared hobbies.

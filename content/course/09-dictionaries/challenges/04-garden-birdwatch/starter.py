@@ -1,0 +1,4 @@
+line = input()
+counts = {}
+
+# Count the birds, then print them.

@@ -1,0 +1,19 @@
+tiles = input()
+word = input()
+
+counts = {}
+for tile in tiles:
+    counts[tile] = counts.get(tile, 0) + 1
+
+missing = []
+for letter in word:
+    if counts.get(letter, 0) > 0:
+        counts[letter] -= 1
+    else:
+        missing.append(letter)
+
+if len(missing) == 0:
+    print("Yes")
+else:
+    missing.sort()
+    print("Missing:", "".join(missing))

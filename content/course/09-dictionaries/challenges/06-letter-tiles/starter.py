@@ -1,0 +1,4 @@
+tiles = input()
+word = input()
+
+# Can the tiles spell the word?

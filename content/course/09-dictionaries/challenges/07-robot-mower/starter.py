@@ -1,0 +1,4 @@
+moves = input()
+x, y = 0, 0
+
+# Follow the moves.

@@ -1,0 +1,20 @@
+points = {}
+for i in range(int(input())):
+    home, a, away, b = input().split()
+    for team in [home, away]:
+        if team not in points:
+            points[team] = 0
+    if int(a) > int(b):
+        points[home] += 3
+    elif int(a) < int(b):
+        points[away] += 3
+    else:
+        points[home] += 1
+        points[away] += 1
+
+table = sorted(
+    points,
+    key=lambda t: (-points[t], t),
+)
+for team in table:
+    print(team, points[team])
