@@ -1,0 +1,123 @@
+import type { z } from "zod";
+import { showToast } from "@/components/ui/toast-store";
+import { memoizeByServices } from "@/services/memoize-by-services";
+import type { KeyValueStore } from "./key-value-store";
+import { getRecoveryKey } from "./keys";
+import { createWriteQueue, type WriteQueue } from "./write-queue";
+
+const READ_BATCH_SIZE = 250;
+const READ_PROBLEM_MESSAGE = "Some saved data couldn't be read. Nothing has been deleted.";
+const WRITE_PROBLEM_MESSAGE = "Couldn't save. Free up some space and Pynook will try again.";
+
+/** "invalid": the value failed validation. "failed": the store rejected, and may work later. */
+export type ReadResult<Value> =
+  | { status: "found"; value: Value }
+  | { status: "missing" | "invalid" | "failed" };
+
+export interface Storage extends WriteQueue {
+  read<Value>(key: string, schema: z.ZodType<Value>): Promise<ReadResult<Value>>;
+  /** Returns one result for each key, in order. One unreadable key does not affect the others. */
+  readMany<Value>(keys: string[], schema: z.ZodType<Value>): Promise<ReadResult<Value>[]>;
+  /** Call from a scheduled task. First copies a value that could not be read to a recovery key. */
+  write(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+  listKeys(): Promise<readonly string[]>;
+}
+
+interface StorageOptions {
+  keyValueStore: KeyValueStore;
+  createId: () => string;
+  /** Receives a sentence for the user after a failed read or write. */
+  onProblem: (message: string) => void;
+}
+
+export function parseJson<Value>(json: string, schema: z.ZodType<Value>): ReadResult<Value> {
+  try {
+    return { status: "found", value: schema.parse(JSON.parse(json)) };
+  } catch {
+    return { status: "invalid" };
+  }
+}
+
+export function createStorage({ keyValueStore, createId, onProblem }: StorageOptions): Storage {
+  const unreadableKeys = new Set<string>();
+
+  function markUnreadable(key: string): void {
+    if (!unreadableKeys.has(key)) {
+      unreadableKeys.add(key);
+      onProblem(READ_PROBLEM_MESSAGE);
+    }
+  }
+
+  function parseItem<Value>(
+    key: string,
+    json: string | null,
+    schema: z.ZodType<Value>,
+  ): ReadResult<Value> {
+    const result: ReadResult<Value> =
+      json === null ? { status: "missing" } : parseJson(json, schema);
+    if (result.status === "invalid") {
+      markUnreadable(key);
+    } else {
+      unreadableKeys.delete(key);
+    }
+    return result;
+  }
+
+  async function read<Value>(key: string, schema: z.ZodType<Value>): Promise<ReadResult<Value>> {
+    try {
+      return parseItem(key, await keyValueStore.getItem(key), schema);
+    } catch {
+      markUnreadable(key);
+      return { status: "failed" };
+    }
+  }
+
+  async function readBatch<Value>(
+    keys: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<ReadResult<Value>[]> {
+    try {
+      const items = new Map(await keyValueStore.multiGet(keys));
+      return keys.map((key) => parseItem(key, items.get(key) ?? null, schema));
+    } catch {
+      // `multiGet` rejects as a whole when one key is unreadable.
+      return Promise.all(keys.map((key) => read(key, schema)));
+    }
+  }
+
+  async function readMany<Value>(
+    keys: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<ReadResult<Value>[]> {
+    const results: ReadResult<Value>[] = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      results.push(...(await readBatch(keys.slice(start, start + READ_BATCH_SIZE), schema)));
+    }
+    return results;
+  }
+
+  async function write(key: string, value: unknown): Promise<void> {
+    if (unreadableKeys.has(key)) {
+      const unreadJson = await keyValueStore.getItem(key);
+      if (unreadJson !== null) {
+        await keyValueStore.setItem(getRecoveryKey(key, createId()), unreadJson);
+      }
+      unreadableKeys.delete(key);
+    }
+    await keyValueStore.setItem(key, JSON.stringify(value));
+  }
+
+  return {
+    ...createWriteQueue(() => onProblem(WRITE_PROBLEM_MESSAGE)),
+    read,
+    readMany,
+    write,
+    remove: (key) => keyValueStore.removeItem(key),
+    listKeys: () => keyValueStore.getAllKeys(),
+  };
+}
+
+export const getStorage = memoizeByServices(({ keyValueStore, createId }) =>
+  createStorage({ keyValueStore, createId, onProblem: showToast }),
+);

@@ -1,0 +1,73 @@
+import type { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Storage } from "./storage";
+
+type Transform<Value> = (value: Value) => Value;
+
+/** One JSON value that is kept in memory and saved under one key. */
+export interface StoredValue<Value> {
+  /** The state is the value itself: `defaultValue` until `load` resolves. */
+  store: StoreApi<Value>;
+  /** Never rejects. After a failed read, the next call reads again. */
+  load(): Promise<void>;
+  /**
+   * Applies `transform` at once and schedules a save. Until the key has been read, `transform` is
+   * kept and applied again to the stored value, so it must be a pure function.
+   */
+  update(transform: Transform<Value>): void;
+}
+
+interface StoredValueOptions<Value> {
+  storage: Storage;
+  key: string;
+  schema: z.ZodType<Value>;
+  defaultValue: Value;
+}
+
+export function createStoredValue<Value>({
+  storage,
+  key,
+  schema,
+  defaultValue,
+}: StoredValueOptions<Value>): StoredValue<Value> {
+  const store = createStore<Value>(() => defaultValue);
+  const earlyTransforms: Transform<Value>[] = [];
+  let isLoaded = false;
+
+  async function load(): Promise<void> {
+    if (isLoaded) {
+      return;
+    }
+    const result = await storage.read(key, schema);
+    // A concurrent call may have finished first.
+    if (isLoaded || result.status === "failed") {
+      return;
+    }
+    isLoaded = true;
+    const transforms = earlyTransforms.splice(0);
+    if (result.status === "found") {
+      store.setState(
+        transforms.reduce((value, transform) => transform(value), result.value),
+        true,
+      );
+    }
+  }
+
+  async function save(): Promise<void> {
+    await load();
+    if (!isLoaded) {
+      throw new Error(`Key ${key} could not be read, so it is not overwritten`);
+    }
+    await storage.write(key, store.getState());
+  }
+
+  function update(transform: Transform<Value>): void {
+    if (!isLoaded) {
+      earlyTransforms.push(transform);
+    }
+    store.setState(transform(store.getState()), true);
+    storage.schedule(key, save);
+  }
+
+  return { store, load, update };
+}
