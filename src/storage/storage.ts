@@ -7,7 +7,8 @@ import { createWriteQueue, type WriteQueue } from "./write-queue";
 
 const READ_BATCH_SIZE = 250;
 const READ_PROBLEM_MESSAGE = "Some saved data couldn't be read. Nothing has been deleted.";
-const WRITE_PROBLEM_MESSAGE = "Couldn't save. Free up some space and Pynook will try again.";
+const WRITE_PROBLEM_MESSAGE =
+  "Couldn't save your changes. Pynook will keep trying. Check that your phone has free space.";
 
 /** "invalid": the value failed validation. "failed": the store rejected, and may work later. */
 export type ReadResult<Value> =
