@@ -1,0 +1,31 @@
+import { useStore } from "zustand";
+import { memoizeByServices } from "@/services/memoize-by-services";
+import type { Services } from "@/services/services";
+import { useServices } from "@/services/services-context";
+import { storageKeys } from "@/storage/keys";
+import { getStorage } from "@/storage/storage";
+import { createStoredValue } from "@/storage/stored-value";
+import { type Activity, applyActivity, type Progress, progressSchema } from "./progress";
+
+export const getProgress = memoizeByServices((services) =>
+  createStoredValue({
+    storage: getStorage(services),
+    key: storageKeys.progress,
+    schema: progressSchema,
+    defaultValue: [],
+  }),
+);
+
+export function useProgress(): Progress {
+  return useStore(getProgress(useServices()).store);
+}
+
+export function recordActivity(services: Services, activity: Omit<Activity, "updatedAt">): void {
+  const updatedAt = new Date().toISOString();
+  getProgress(services).update((progress) => applyActivity(progress, { ...activity, updatedAt }));
+}
+
+/** Clears every item's state and the code saved in challenges. Projects are not affected. */
+export function resetProgress(services: Services): void {
+  getProgress(services).update(() => []);
+}
