@@ -1,0 +1,3 @@
+title: First steps
+topic: Run your first program, print text, write comments and read an error message.
+icon: footprints

@@ -1,0 +1,5 @@
+name = input("Name: ")
+
+print("Order for", name)
+print()
+print("Enjoy your coffee!")

@@ -1,0 +1,5 @@
+city = input("City: ")
+
+print("Greetings from", city)
+print("The food is wonderful.")
+print("See you soon!")

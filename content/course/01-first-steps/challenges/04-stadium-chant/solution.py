@@ -1,0 +1,4 @@
+team = input("Team: ")
+
+print(team, team, team, sep="-")
+print("Come on", team)

@@ -1,0 +1,4 @@
+name = input("Name: ")
+
+print("Dear ", name, ",", sep="")
+print("Happy birthday, ", name, "!", sep="")

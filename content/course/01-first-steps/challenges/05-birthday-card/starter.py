@@ -1,0 +1,5 @@
+# This line supplies the value.
+# It is explained later, in Input.
+name = input("Name: ")
+
+print("Dear", name, ",")

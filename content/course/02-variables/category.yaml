@@ -1,0 +1,3 @@
+title: Variables and numbers
+topic: Store values in variables, do arithmetic, round numbers and convert between int, float and str.
+icon: variable

@@ -1,0 +1,5 @@
+stickers = int(input("Stickers: "))
+children = int(input("Children: "))
+
+print("Each:", stickers // children)
+print("Spare:", stickers % children)

@@ -1,0 +1,4 @@
+fahrenheit = float(input("Degrees F: "))
+
+celsius = (fahrenheit - 32) * 5 / 9
+print(round(celsius, 1))
