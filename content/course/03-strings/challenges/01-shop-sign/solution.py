@@ -1,0 +1,4 @@
+shop = input("Shop: ")
+
+print(shop.upper())
+print("=" * len(shop))

@@ -1,0 +1,4 @@
+phrase = input("Phrase: ")
+
+words = phrase.title()
+print("#" + words.replace(" ", ""))

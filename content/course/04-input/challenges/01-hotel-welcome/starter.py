@@ -1,0 +1,2 @@
+name = input("Name: ")
+# Ask for the room, then greet them.

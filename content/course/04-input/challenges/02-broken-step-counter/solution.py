@@ -1,0 +1,3 @@
+morning = int(input("Morning: "))
+afternoon = int(input("Afternoon: "))
+print("Total:", morning + afternoon)

@@ -1,0 +1,3 @@
+morning = input("Morning: ")
+afternoon = input("Afternoon: ")
+print("Total:", morning + afternoon)

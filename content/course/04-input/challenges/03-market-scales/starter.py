@@ -1,0 +1,3 @@
+# Read the weight, then the price.
+
+# Print the cost.

@@ -1,0 +1,2 @@
+first = input("First name: ")
+# Read the other two answers.

@@ -1,0 +1,3 @@
+price = float(input("Price: "))
+text = input("Discount: ")
+# Turn text into a number first.

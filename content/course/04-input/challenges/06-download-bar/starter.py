@@ -1,0 +1,3 @@
+# Read the two whole numbers.
+
+print("[..........] 0%")

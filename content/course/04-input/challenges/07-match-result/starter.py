@@ -1,0 +1,2 @@
+score = input("Score: ")
+# Split it into two numbers.

@@ -1,0 +1,2 @@
+time = input("Departure: ")
+# Read the journey's length too.
