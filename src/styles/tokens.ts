@@ -90,8 +90,9 @@ export const sizes = {
   icon: 20,
   smallIcon: 16,
   iconStroke: 1.75,
-  /** Pages and sheets are centred at this width on tablets and in landscape. */
+  /** Pages and sheets are centred at these widths on tablets and in landscape. */
   maxContentWidth: 720,
+  maxSheetWidth: 560,
 } as const;
 
 export const CODE_LINE_HEIGHT_RATIO = 1.5;

@@ -1,0 +1,100 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { codeFontStyle } from "@/styles/code-text-style";
+import { colors, fonts, fontSizes, radii, sizes, spacing } from "@/styles/tokens";
+import { Button } from "./button";
+import { closeSheet, openSheet } from "./sheet-store";
+import { Text } from "./text";
+import { themedInputProps, verbatimInputProps } from "./text-input-props";
+
+interface TextPrompt {
+  title: string;
+  label: string;
+  submitLabel: string;
+  initialValue?: string;
+  placeholder?: string;
+  /** Monospaced, with no autocorrection or capitals. */
+  isCode?: boolean;
+  /** Returns the message to show under the field, or null when `text` is acceptable. */
+  getErrorMessage: (text: string) => string | null;
+}
+
+/** Resolves with the accepted text, or with null when the sheet is closed. */
+export function promptForText(prompt: TextPrompt): Promise<string | null> {
+  return new Promise((resolve) => {
+    function accept(text: string): void {
+      resolve(text);
+      closeSheet();
+    }
+    openSheet({
+      title: prompt.title,
+      hasTextField: true,
+      onClose: () => resolve(null),
+      content: <TextForm prompt={prompt} onAccept={accept} />,
+    });
+  });
+}
+
+// Plain objects, because Unistyles does not process third-party components.
+const INPUT_STYLE = {
+  minHeight: sizes.touchTarget,
+  paddingHorizontal: spacing[12],
+  borderRadius: radii.card,
+  borderWidth: 1,
+  outlineWidth: 0,
+  backgroundColor: colors.input,
+  color: colors.text,
+  fontFamily: fonts.regular,
+  fontSize: fontSizes.prose,
+};
+
+interface TextFormProps {
+  prompt: TextPrompt;
+  onAccept: (text: string) => void;
+}
+
+function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
+  const [text, setText] = useState(prompt.initialValue ?? "");
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const errorMessage = wasSubmitted ? prompt.getErrorMessage(text) : null;
+  const borderColor = errorMessage === null ? colors.accentFill : colors.error;
+
+  function submit(): void {
+    setWasSubmitted(true);
+    if (prompt.getErrorMessage(text) === null) {
+      onAccept(text);
+    }
+  }
+
+  return (
+    <>
+      <Text variant="meta" tone="muted" style={styles.label}>
+        {prompt.label}
+      </Text>
+      <BottomSheetTextInput
+        {...themedInputProps}
+        {...(prompt.isCode && verbatimInputProps)}
+        aria-label={prompt.label}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        placeholder={prompt.placeholder}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        style={[INPUT_STYLE, prompt.isCode && codeFontStyle, { borderColor }]}
+      />
+      <Text aria-live="polite" variant="meta" tone="error" style={styles.error}>
+        {errorMessage}
+      </Text>
+      <Button label={prompt.submitLabel} variant="primary" onPress={submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: spacing[6] },
+  error: { minHeight: 18, marginVertical: spacing[6] },
+});

@@ -1,0 +1,150 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useRef } from "react";
+import { BackHandler, Pressable, useWindowDimensions, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { colors, radii, sizes, spacing } from "@/styles/tokens";
+import { IconButton } from "./icon-button";
+import { closeSheet, removeSheet, type SheetRequest, sheetStore } from "./sheet-store";
+import { Text } from "./text";
+
+const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
+const SCRIM_STYLE = { flex: 1, backgroundColor: "rgba(0, 0, 0, 0.55)" };
+
+/** Renders `children`, the app, below the sheet that `openSheet` requested. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const { sheet, sheetId, isOpen } = useStore(sheetStore);
+  return (
+    <>
+      <View aria-hidden={isOpen} collapsable={false} style={styles.app}>
+        {children}
+      </View>
+      {sheet !== null && <Sheet key={sheetId} {...{ sheet, sheetId, isOpen }} />}
+    </>
+  );
+}
+
+interface SheetProps {
+  sheet: SheetRequest;
+  sheetId: number;
+  isOpen: boolean;
+}
+
+function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const animatedIndex = useSharedValue(-1);
+  const scrimOpacityStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  const sideMargin = Math.max((width - sizes.maxSheetWidth) / 2, insets.left, insets.right);
+
+  // The sheet moves above the keyboard only for its own field; any other keyboard would cover it.
+  useEffect(() => {
+    if (!sheet.hasTextField || !isOpen) {
+      void KeyboardController.dismiss();
+    }
+  }, [sheet, isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      bottomSheetRef.current?.forceClose();
+      // A sheet closed before its first layout never reports `onClose`.
+      const timer = setTimeout(() => removeSheet(sheetId), ANIMATION.duration);
+      return () => clearTimeout(timer);
+    }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, sheetId]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      aria-label={sheet.title}
+      onAccessibilityEscape={closeSheet}
+      pointerEvents={isOpen ? "auto" : "none"}
+      style={styles.overlay}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={closeSheet} style={styles.overlay}>
+        <Animated.View style={[SCRIM_STYLE, scrimOpacityStyle]} />
+      </Pressable>
+      <BottomSheet
+        ref={bottomSheetRef}
+        // By default the sheet is one accessibility element, which hides its controls on iOS.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        backgroundComponent={SheetBackground}
+        containerStyle={{ marginHorizontal: sideMargin }}
+        enablePanDownToClose
+        handleComponent={SheetHandle}
+        keyboardBlurBehavior="restore"
+        onClose={() => removeSheet(sheetId)}
+        topInset={insets.top + spacing[8]}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing[16] }]}>
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="header" numberOfLines={3} style={styles.title}>
+                {sheet.title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={closeSheet} />
+            </View>
+            {sheet.content}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetBackground(): ReactNode {
+  return <View style={styles.background} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
+  background: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: `0 -1px 0 ${colors.outline}`,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: spacing[8],
+    marginBottom: spacing[4],
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  content: { paddingHorizontal: spacing[16] },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginRight: -spacing[12],
+    marginBottom: spacing[4],
+  },
+  title: { flex: 1 },
+});
