@@ -1,0 +1,51 @@
+import { appMessageSchema, type AppMessage } from "@/editor/editor-messages";
+import { listenToApp } from "../app-bridge";
+import { goToLine, insertSymbol, runCommand } from "./commands";
+import { createDocumentViews } from "./document-views";
+import { runSearchCommand, setSearch } from "./search";
+import { sendMessage } from "./send-message";
+import { resolveSyntaxCheck } from "./syntax-marks";
+
+const documents = createDocumentViews(document.body);
+const { view } = documents;
+
+/** CodeMirror defers reading some keyboard input, such as Enter on Android, to the next frame. */
+function confirmFlush(requestId: number): void {
+  const schedule = document.hidden ? queueMicrotask : requestAnimationFrame;
+  schedule(() => sendMessage({ type: "flushed", requestId }));
+}
+
+function handleMessage(message: AppMessage): void {
+  switch (message.type) {
+    case "configure":
+      return documents.configure(message.settings);
+    case "setDocument":
+      return documents.setDocument(message);
+    case "showDocument":
+      return documents.showDocument(message.documentId);
+    case "goToLine":
+      return goToLine(view, message.line);
+    case "insert":
+      return insertSymbol(view, message.text);
+    case "command":
+      return runCommand(view, message.command);
+    case "search":
+      return setSearch(view, message.search);
+    case "searchCommand":
+      return runSearchCommand(view, message.command);
+    case "syntaxChecked":
+      return resolveSyntaxCheck(message.requestId, message.problem);
+    case "flush":
+      return confirmFlush(message.requestId);
+  }
+}
+
+// The app shrinks the page when the keyboard opens, which can leave the cursor below its edge.
+window.addEventListener("resize", () => {
+  if (view.hasFocus) {
+    view.dispatch({ scrollIntoView: true });
+  }
+});
+
+listenToApp((message) => handleMessage(appMessageSchema.parse(message)));
+sendMessage({ type: "ready" });
