@@ -17,3 +17,5 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
 }
+
+export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };

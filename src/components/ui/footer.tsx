@@ -8,7 +8,9 @@ import { spacing } from "@/styles/tokens";
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing[12]) }]}>{children}</View>
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing[12]) }]}>
+      {children}
+    </View>
   );
 }
 

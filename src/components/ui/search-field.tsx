@@ -29,7 +29,9 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         onChangeText={onChangeText}
         style={styles.input}
       />
-      {value !== "" && <IconButton icon={X} label="Clear search" onPress={() => onChangeText("")} />}
+      {value !== "" && (
+        <IconButton icon={X} label="Clear search" onPress={() => onChangeText("")} />
+      )}
     </View>
   );
 }

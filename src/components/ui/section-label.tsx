@@ -2,7 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Text, type TextProps } from "./text";
 
-export function SectionLabel({ children, style }: Pick<TextProps, "children" | "style">): ReactNode {
+export function SectionLabel({
+  children,
+  style,
+}: Pick<TextProps, "children" | "style">): ReactNode {
   return (
     <Text role="heading" variant="meta" tone="muted" style={[styles.label, style]}>
       {children}

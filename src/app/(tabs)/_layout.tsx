@@ -1,0 +1,3 @@
+import { BottomTabs } from "@/shell/bottom-tabs";
+
+export default BottomTabs;

@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { TabHeader } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+
+export default function WorkspaceRoute(): ReactNode {
+  return (
+    <Screen>
+      <TabHeader title="Workspace" />
+    </Screen>
+  );
+}

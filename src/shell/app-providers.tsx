@@ -1,0 +1,41 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { SheetHost } from "@/components/ui/sheet-host";
+import { ToastHost } from "@/components/ui/toast-host";
+import type { Services } from "@/services/services";
+import { ServicesContext } from "@/services/services-context";
+import { colors } from "@/styles/tokens";
+import { useFlushOnBackground } from "./use-flush-on-background";
+import { useLaunch } from "./use-launch";
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const isLaunched = useLaunch(services);
+  useFlushOnBackground(services);
+
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            {isLaunched && (
+              <>
+                <services.RunnerHost />
+                <SheetHost>{children}</SheetHost>
+                <ToastHost />
+              </>
+            )}
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,27 @@
+// Replaces libraries whose native code does not exist under Jest. The app's own modules are real.
+import "@/styles/configure-unistyles";
+import { hideToast } from "@/components/ui/toast-store";
+import { sheetStore } from "@/components/ui/sheet-store";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+beforeEach(() => {
+  hideToast();
+  sheetStore.setState(sheetStore.getInitialState());
+});
