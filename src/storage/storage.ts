@@ -120,5 +120,5 @@ export function createStorage({ keyValueStore, createId, onProblem }: StorageOpt
 }
 
 export const getStorage = memoizeByServices(({ keyValueStore, createId }) =>
-  createStorage({ keyValueStore, createId, onProblem: showToast }),
+  createStorage({ keyValueStore, createId, onProblem: (message) => showToast(message, "error") }),
 );

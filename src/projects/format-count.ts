@@ -1,0 +1,4 @@
+/** For a noun whose plural adds "s": "1 file", "2 files". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}

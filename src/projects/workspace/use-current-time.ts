@@ -1,0 +1,25 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { AppState } from "react-native";
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+/** Returns the time in milliseconds, refreshed only while the screen is focused. */
+export function useCurrentTime(): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useFocusEffect(
+    useCallback(() => {
+      function refresh(): void {
+        setNowMs(Date.now());
+      }
+      refresh();
+      const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+      const subscription = AppState.addEventListener("change", refresh);
+      return () => {
+        clearInterval(timer);
+        subscription.remove();
+      };
+    }, []),
+  );
+  return nowMs;
+}
