@@ -1,11 +1,6 @@
 import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { WorkspaceScreen } from "@/projects/workspace/workspace-screen";
 
 export default function WorkspaceRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Workspace" />
-    </Screen>
-  );
+  return <WorkspaceScreen />;
 }
