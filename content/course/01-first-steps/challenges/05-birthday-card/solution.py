@@ -1,4 +1,5 @@
 name = input("Name: ")
 
 print("Dear ", name, ",", sep="")
-print("Happy birthday, ", name, "!", sep="")
+print("Happy birthday,", name, end="")
+print("!")

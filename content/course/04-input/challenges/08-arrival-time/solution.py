@@ -7,4 +7,6 @@ minute = int(time[colon + 1:])
 
 total = hour * 60 + minute + journey
 total = total % (24 * 60)
-print(f"{total // 60:02}:{total % 60:02}")
+hour = total // 60
+minute = total % 60
+print(f"{hour:02}:{minute:02}")

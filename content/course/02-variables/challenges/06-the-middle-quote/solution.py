@@ -1,6 +1,6 @@
-first = int(input("Judge 1: "))
-second = int(input("Judge 2: "))
-third = int(input("Judge 3: "))
+first = int(input("Quote 1: "))
+second = int(input("Quote 2: "))
+third = int(input("Quote 3: "))
 
 total = first + second + third
 lowest = min(first, second, third)

@@ -1,0 +1,2 @@
+weight = float(input("Weight in kg: "))
+# Decide what to print.

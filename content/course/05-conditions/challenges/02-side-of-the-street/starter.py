@@ -1,0 +1,2 @@
+number = int(input("House number: "))
+# Which side is it on?

@@ -1,0 +1,2 @@
+name = input("File name: ")
+print("Other")

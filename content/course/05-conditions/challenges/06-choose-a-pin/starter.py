@@ -1,0 +1,2 @@
+pin = input("New PIN: ")
+# Check the rules in order.

@@ -1,0 +1,3 @@
+hour = int(input("Hour: "))
+minute = int(input("Minute: "))
+print(f"{hour}:{minute}")

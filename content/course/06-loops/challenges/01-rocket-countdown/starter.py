@@ -1,0 +1,3 @@
+start = int(input("Count from: "))
+# Count down here.
+print("Lift off!")

@@ -1,0 +1,2 @@
+count = int(input("Sponsors: "))
+# Read each gift and add it on.

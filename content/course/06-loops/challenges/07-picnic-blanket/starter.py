@@ -1,0 +1,4 @@
+rows = int(input("Rows: "))
+columns = int(input("Columns: "))
+for row in range(rows):
+    print("#" * columns)

@@ -1,0 +1,4 @@
+presses = input("Presses: ")
+floor = 0
+# Follow each press.
+print("Floor:", floor)
