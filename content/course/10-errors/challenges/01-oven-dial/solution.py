@@ -1,0 +1,5 @@
+try:
+    degrees = int(input())
+    print("Heating to", degrees)
+except ValueError:
+    print("Digits only, please")

@@ -1,0 +1,2 @@
+degrees = input()
+print("Heating to", degrees)

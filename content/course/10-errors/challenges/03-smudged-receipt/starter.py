@@ -1,0 +1,5 @@
+pieces = input().split()
+total = 0
+skipped = 0
+
+# Add up the prices that you can read.

@@ -1,0 +1,11 @@
+while True:
+    try:
+        stars = int(input())
+    except ValueError:
+        print("Not a whole number")
+    else:
+        if stars >= 1 and stars <= 5:
+            break
+        print("From 1 to 5")
+
+print("*" * stars)

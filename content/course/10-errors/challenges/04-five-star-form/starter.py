@@ -1,0 +1,3 @@
+answer = input()
+
+# Keep asking until the rating is valid.

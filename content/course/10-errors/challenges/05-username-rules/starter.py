@@ -1,0 +1,11 @@
+def check_name(name):
+    # Raise an error for a bad name.
+    return None
+
+
+username = input()
+try:
+    check_name(username)
+    print("Welcome,", username)
+except ValueError as error:
+    print("Refused:", error)

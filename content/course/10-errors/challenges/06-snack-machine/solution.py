@@ -1,0 +1,18 @@
+prices = {
+    "apple": 1,
+    "nuts": 2,
+    "wrap": 5,
+}
+snack = input()
+answer = input()
+
+try:
+    price = prices[snack]
+    quantity = int(answer)
+    if quantity < 1:
+        raise ValueError("quantity below 1")
+    print("Pay", price * quantity)
+except KeyError:
+    print("No such snack")
+except ValueError:
+    print("Bad quantity")

@@ -1,0 +1,4 @@
+width = float(input())
+height = float(input())
+
+print(width * height / 6)

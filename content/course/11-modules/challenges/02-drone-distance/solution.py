@@ -1,0 +1,9 @@
+import math
+
+x1, y1 = [int(n) for n in input().split()]
+x2, y2 = [int(n) for n in input().split()]
+
+across = x2 - x1
+up = y2 - y1
+distance = math.sqrt(across**2 + up**2)
+print(f"{distance:.1f}")

@@ -1,0 +1,3 @@
+rents = [int(n) for n in input().split()]
+
+# Print the mean and the median.

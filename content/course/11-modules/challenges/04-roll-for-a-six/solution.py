@@ -1,0 +1,9 @@
+import random
+
+random.seed(int(input()))
+
+roll = 0
+while roll != 6:
+    roll = random.randint(1, 6)
+    print(roll, end=" ")
+print()

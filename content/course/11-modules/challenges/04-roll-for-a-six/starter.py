@@ -1,0 +1,5 @@
+import random
+
+random.seed(int(input()))
+
+print(random.randint(1, 6))

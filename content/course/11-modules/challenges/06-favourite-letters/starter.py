@@ -1,0 +1,6 @@
+from collections import Counter
+
+ALPHABET = "abcdefghijklmnopqrstuvwxyz"
+line = input()
+
+# Count the letters.

@@ -1,0 +1,5 @@
+from datetime import date, timedelta
+
+pieces = input().split()
+
+# Find the longest streak.

@@ -1,0 +1,23 @@
+from pathlib import Path
+
+
+def record_score(score):
+    try:
+        with open("best.txt") as file:
+            best = int(file.read())
+        is_record = score > best
+    except FileNotFoundError:
+        is_record = True
+
+    if is_record:
+        with open("best.txt", "w") as file:
+            file.write(str(score))
+    return is_record
+
+
+for word in input().split():
+    print(record_score(int(word)))
+
+path = Path("best.txt")
+if path.exists():
+    print("Saved:", path.read_text())

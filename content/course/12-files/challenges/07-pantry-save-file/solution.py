@@ -1,0 +1,31 @@
+import json
+
+
+def update_stock(food, change):
+    try:
+        with open("pantry.json") as f:
+            stock = json.load(f)
+    except json.JSONDecodeError:
+        stock = {}
+
+    count = stock.get(food, 0) + change
+    stock[food] = count
+    if count <= 0:
+        del stock[food]
+
+    with open("pantry.json", "w") as f:
+        json.dump(stock, f)
+
+
+with open("pantry.json", "w") as f:
+    f.write(input())
+
+update_stock(input(), int(input()))
+
+with open("pantry.json") as f:
+    text = f.read()
+try:
+    saved = json.loads(text)
+    print(json.dumps(saved))
+except json.JSONDecodeError:
+    print("The file is not valid JSON")

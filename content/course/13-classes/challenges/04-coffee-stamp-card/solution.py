@@ -1,0 +1,20 @@
+class StampCard:
+    def __init__(self):
+        self.stamps = 0
+
+    def buy_coffee(self):
+        if self.stamps == 3:
+            self.stamps = 0
+            return 0
+        self.stamps += 1
+        return 3
+
+
+cards = {}
+prices = []
+for name in input().split():
+    if name not in cards:
+        cards[name] = StampCard()
+    card = cards[name]
+    prices.append(card.buy_coffee())
+print(prices)

@@ -1,0 +1,20 @@
+class Parcel:
+    def __init__(self, kg):
+        self.kg = kg
+
+    def get_price(self):
+        return 3 + self.kg
+
+    def get_days(self):
+        return 4
+
+
+class Express(Parcel):
+    """A parcel with faster delivery."""
+
+
+kg = int(input())
+for parcel in [Parcel(kg), Express(kg)]:
+    price = parcel.get_price()
+    days = parcel.get_days()
+    print("Price", price, "Days", days)

@@ -1,0 +1,28 @@
+class Length:
+    def __init__(self, feet, inches):
+        self.feet = feet
+        self.inches = inches
+
+    def get_inches(self):
+        return self.feet * 12 + self.inches
+
+    def __add__(self, other):
+        n = self.get_inches()
+        n += other.get_inches()
+        return Length(n // 12, n % 12)
+
+    def __eq__(self, other):
+        mine = self.get_inches()
+        return mine == other.get_inches()
+
+
+def read_length():
+    feet, inches = input().split()
+    return Length(int(feet), int(inches))
+
+
+a = read_length()
+b = read_length()
+c = a + b
+print(c.feet, "ft", c.inches, "in")
+print(a == b)

@@ -1,0 +1,22 @@
+class Length:
+    def __init__(self, feet, inches):
+        self.feet = feet
+        self.inches = inches
+
+    def __add__(self, other):
+        return self
+
+    def __eq__(self, other):
+        return False
+
+
+def read_length():
+    feet, inches = input().split()
+    return Length(int(feet), int(inches))
+
+
+a = read_length()
+b = read_length()
+c = a + b
+print(c.feet, "ft", c.inches, "in")
+print(a == b)

@@ -1,0 +1,8 @@
+def find_pair(row):
+    for i in range(len(row) - 1):
+        if row[i : i + 2] == "..":
+            return i
+    return None
+
+
+print(find_pair(input()))

@@ -1,0 +1,5 @@
+def find_pair(row):
+    return None
+
+
+print(find_pair(input()))

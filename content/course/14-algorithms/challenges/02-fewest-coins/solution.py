@@ -1,0 +1,8 @@
+coins = [50, 20, 10, 5, 2, 1]
+amount = int(input())
+
+for coin in coins:
+    count = amount // coin
+    amount = amount % coin
+    if count > 0:
+        print(count, "x", coin)

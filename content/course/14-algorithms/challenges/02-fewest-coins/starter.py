@@ -1,0 +1,4 @@
+coins = [50, 20, 10, 5, 2, 1]
+amount = int(input())
+
+# Pay out the change.

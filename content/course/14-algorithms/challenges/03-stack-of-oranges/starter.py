@@ -1,0 +1,5 @@
+def count_oranges(layers):
+    return 0
+
+
+print(count_oranges(int(input())))

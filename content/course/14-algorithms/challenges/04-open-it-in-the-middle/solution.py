@@ -1,0 +1,14 @@
+page_count = int(input())
+target = int(input())
+
+low, high = 1, page_count
+while low <= high:
+    middle = (low + high) // 2
+    print(middle, end=" ")
+    if middle == target:
+        break
+    if middle < target:
+        low = middle + 1
+    else:
+        high = middle - 1
+print()

@@ -1,0 +1,4 @@
+page_count = int(input())
+target = int(input())
+
+# Print each page that you open.

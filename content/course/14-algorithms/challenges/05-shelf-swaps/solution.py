@@ -1,0 +1,14 @@
+row = [int(n) for n in input().split()]
+swap_count = 0
+
+swapped = True
+while swapped:
+    swapped = False
+    for i in range(len(row) - 1):
+        a, b = row[i], row[i + 1]
+        if a > b:
+            row[i], row[i + 1] = b, a
+            swap_count += 1
+            swapped = True
+
+print(swap_count)

@@ -1,0 +1,14 @@
+stamps = [int(n) for n in input().split()]
+postage = int(input())
+
+best = {0: 0}
+for amount in range(1, postage + 1):
+    options = []
+    for stamp in stamps:
+        rest = amount - stamp
+        if rest in best:
+            options.append(best[rest] + 1)
+    if len(options) > 0:
+        best[amount] = min(options)
+
+print(best.get(postage, "Impossible"))
