@@ -1,0 +1,169 @@
+import fc from "fast-check";
+import { expect, test, vi } from "vitest";
+import { getFileId, getValue, launchProjects } from "@test/project-fixtures";
+
+// The model is a list of plain objects, most recently edited first. Each step changes the model
+// and the store in the same way.
+
+function getUniqueName(models, name) {
+  const candidates = [name, ...models.map((_, index) => `${name} (${index + 2})`)];
+  return candidates.find((candidate) => models.every((model) => model.name !== candidate));
+}
+
+function markEdited(world, model) {
+  world.models = [model, ...world.models.filter((other) => other !== model)];
+}
+
+function addModel(world, id, { name, ...fields }) {
+  const uniqueName = getUniqueName(world.models, name);
+  markEdited(world, { ...structuredClone(fields), id, name: uniqueName, favourite: false });
+}
+
+const projectSteps = {
+  async rename(world, model, { name }) {
+    await world.app.projects.rename(model.id, name);
+    const others = world.models.filter((other) => other !== model);
+    model.name = getUniqueName(others, name);
+  },
+  async favourite(world, model) {
+    model.favourite = !model.favourite;
+    await world.app.projects.setFavourite(model.id, model.favourite);
+  },
+  async duplicate(world, model) {
+    addModel(world, getValue(await world.app.projects.duplicate(model.id)).id, model);
+  },
+  async remove(world, model) {
+    await world.app.projects.remove(model.id);
+    world.models = world.models.filter((other) => other !== model);
+  },
+  async writeData(world, model, { dataFiles }) {
+    await world.app.projects.open(model.id);
+    world.app.projects.replaceDataFiles(model.id, dataFiles);
+    model.dataFiles = dataFiles;
+  },
+};
+
+function hasOtherFile(model, fileName, ignoredFile) {
+  return model.files.some((file) => file !== ignoredFile && file.fileName === fileName);
+}
+
+/** `apply` returns the model's files after the step, or null when the rules refuse it. */
+const fileSteps = {
+  edit: {
+    run: (projects, id, fileId, { content }) => projects.editFile(id, fileId, content),
+    apply: (model, file, { content }) =>
+      model.files.map((other) => (other === file ? { ...file, content } : other)),
+  },
+  addFile: {
+    run: (projects, id, _fileId, { fileName }) => projects.addFile(id, fileName),
+    apply: (model, _file, { fileName }) =>
+      hasOtherFile(model, fileName)
+        ? null
+        : [...model.files, { fileName, content: "", isEntry: false }],
+  },
+  renameFile: {
+    run: (projects, id, fileId, { fileName }) => projects.renameFile(id, fileId, fileName),
+    apply: (model, file, { fileName }) =>
+      hasOtherFile(model, fileName, file)
+        ? null
+        : model.files.map((other) => (other === file ? { ...file, fileName } : other)),
+  },
+  deleteFile: {
+    run: (projects, id, fileId) => projects.deleteFile(id, fileId),
+    apply: (model, file) => (file.isEntry ? null : model.files.filter((other) => other !== file)),
+  },
+  setEntry: {
+    run: (projects, id, fileId) => projects.setEntryFile(id, fileId),
+    apply: (model, file) => model.files.map((other) => ({ ...other, isEntry: other === file })),
+  },
+};
+
+async function runFileStep(world, model, step) {
+  const { projects } = world.app;
+  const file = model.files[step.fileIndex % model.files.length];
+  const fileId = getFileId(getValue(await projects.open(model.id)), file.fileName);
+  const outcome = fileSteps[step.kind].run(projects, model.id, fileId, step);
+  const files = fileSteps[step.kind].apply(model, file, step);
+  expect(outcome.isOk).toBe(files !== null);
+  const isUnchanged = step.kind === "edit" && step.content === file.content;
+  if (files !== null && !isUnchanged) {
+    model.files = files;
+    markEdited(world, model);
+  }
+}
+
+async function restart(world) {
+  world.app.keyValueStore.remainingWriteCount = Infinity;
+  await world.app.storage.flush();
+  world.app = await world.app.restart();
+}
+
+const appSteps = {
+  create(world, { name }) {
+    const files = [{ fileName: "main.py", content: "", isEntry: true }];
+    addModel(world, world.app.projects.create({ name }).id, { name, files, dataFiles: [] });
+  },
+  wait: (_world, { durationMs }) => vi.advanceTimersByTimeAsync(durationMs),
+  failWrites(world, { fileIndex }) {
+    world.app.keyValueStore.remainingWriteCount = fileIndex;
+  },
+  restart,
+};
+
+async function runStep(world, step) {
+  const model = world.models[step.projectIndex % world.models.length];
+  if (step.kind in appSteps) {
+    await appSteps[step.kind](world, step);
+  } else if (model && step.kind in projectSteps) {
+    await projectSteps[step.kind](world, model, step);
+  } else if (model) {
+    await runFileStep(world, model, step);
+  }
+}
+
+async function expectStoreToMatchModel({ app, models }) {
+  expect(app.projects.summaries.getState()).toMatchObject(
+    models.map(({ name, favourite, files }) => ({ name, favourite, fileCount: files.length })),
+  );
+  const outcomes = await Promise.all(models.map(({ id }) => app.projects.read(id)));
+  expect(outcomes.map(getValue)).toMatchObject(models);
+}
+
+const stepArbitrary = fc.record({
+  kind: fc.constantFrom(...Object.keys({ ...appSteps, ...projectSteps, ...fileSteps }), "create"),
+  projectIndex: fc.nat(5),
+  fileIndex: fc.nat(3),
+  name: fc.constantFrom("Calc", "Calc (2)", "Notes"),
+  fileName: fc.constantFrom("main.py", "a.py", "b.py"),
+  content: fc.string({ unit: "binary", maxLength: 8 }),
+  durationMs: fc.constantFrom(500, 1000, 6000),
+  dataFiles: fc.uniqueArray(
+    fc.record(
+      { fileName: fc.constantFrom("a.txt", "b.txt"), base64: fc.constantFrom("", "YQ==") },
+      { noNullPrototype: true },
+    ),
+    { selector: ({ fileName }) => fileName },
+  ),
+});
+
+test("random operations, write failures and restarts agree with a simple model", async () => {
+  vi.useFakeTimers();
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: "max" });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    vi.clearAllTimers();
+    const world = { app: await launchProjects(), models: [] };
+    for (const step of steps) {
+      await runStep(world, step);
+      await expectStoreToMatchModel(world);
+    }
+    await restart(world);
+    await expectStoreToMatchModel(world);
+    const expectedKeyCount = world.models.reduce(
+      (sum, { files, dataFiles }) => sum + 1 + files.length + dataFiles.length,
+      0,
+    );
+    const keys = await world.app.storage.listKeys();
+    expect(keys.filter((key) => key.includes(":project:"))).toHaveLength(expectedKeyCount);
+  });
+  await fc.assert(property, { seed: 20_260_101, numRuns: 200 });
+});
