@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement } from "react";
-import { ScrollView, Text, View } from "react-native";
+import { useMemo, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { CODE_LINE_HEIGHT_RATIO } from "@/styles/tokens";
+import { CodeText } from "@/components/ui/code-text";
+import { fontSizes } from "@/styles/tokens";
 import { highlightPython } from "./highlight-python";
 import { HighlightedLine } from "./highlighted-line";
 
@@ -10,6 +11,7 @@ interface CodeViewProps {
   hasLineNumbers?: boolean;
   /** The line to emphasise, starting at 1. */
   currentLine?: number;
+  fontSize?: number;
 }
 
 /** Read-only code. It scrolls horizontally and renders every line, so it suits short programs. */
@@ -17,11 +19,12 @@ export function CodeView({
   code,
   hasLineNumbers = false,
   currentLine,
-}: CodeViewProps): ReactElement {
+  fontSize = fontSizes.code,
+}: CodeViewProps): ReactNode {
   const lines = useMemo(() => highlightPython(code.replace(/\n$/, "")), [code]);
   const digitCount = String(lines.length).length;
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView horizontal contentContainerStyle={styles.content}>
       <View style={styles.lines}>
         {lines.map((tokens, index) => {
           const isCurrent = index + 1 === currentLine;
@@ -29,12 +32,12 @@ export function CodeView({
             <View key={index} style={[styles.row, isCurrent && styles.currentRow]}>
               {hasLineNumbers && (
                 <View style={styles.gutter}>
-                  <Text style={[styles.lineNumber, isCurrent && styles.currentLineNumber]}>
+                  <CodeText fontSize={fontSize} style={!isCurrent && styles.lineNumber}>
                     {String(index + 1).padStart(digitCount)}
-                  </Text>
+                  </CodeText>
                 </View>
               )}
-              <HighlightedLine tokens={tokens} />
+              <HighlightedLine tokens={tokens} fontSize={fontSize} />
             </View>
           );
         })}
@@ -54,11 +57,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRightWidth: 1,
     borderRightColor: theme.colors.border,
   },
-  lineNumber: {
-    color: theme.colors.lineNumber,
-    fontFamily: theme.fonts.code,
-    fontSize: theme.fontSizes.code,
-    lineHeight: theme.fontSizes.code * CODE_LINE_HEIGHT_RATIO,
-  },
-  currentLineNumber: { color: theme.colors.text },
+  lineNumber: { color: theme.colors.lineNumber },
 }));

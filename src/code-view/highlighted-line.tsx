@@ -1,17 +1,21 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { Text } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { CODE_LINE_HEIGHT_RATIO, codeColors } from "@/styles/tokens";
+import { CodeText } from "@/components/ui/code-text";
+import { codeColors, fontSizes } from "@/styles/tokens";
 import type { CodeToken } from "./highlight-python";
 
 interface HighlightedLineProps {
   /** One line of the result of `highlightPython`. */
   tokens: CodeToken[];
+  fontSize?: number;
 }
 
-export function HighlightedLine({ tokens }: HighlightedLineProps): ReactElement {
+export function HighlightedLine({
+  tokens,
+  fontSize = fontSizes.code,
+}: HighlightedLineProps): ReactNode {
   return (
-    <Text style={styles.line}>
+    <CodeText fontSize={fontSize}>
       {/* Without a character, an empty line would have no height. */}
       {tokens.length === 0 && " "}
       {tokens.map((token, index) => (
@@ -19,14 +23,6 @@ export function HighlightedLine({ tokens }: HighlightedLineProps): ReactElement 
           {token.text}
         </Text>
       ))}
-    </Text>
+    </CodeText>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  line: {
-    fontFamily: theme.fonts.code,
-    fontSize: theme.fontSizes.code,
-    lineHeight: theme.fontSizes.code * CODE_LINE_HEIGHT_RATIO,
-  },
-}));
