@@ -1,4 +1,4 @@
-stops = input().split()
+stops = input("Stops: ").split()
 
 print("From", stops[0])
 print("To", stops[-1])

@@ -1,3 +1,3 @@
-stops = input().split()
+stops = input("Stops: ").split()
 
 # Print the three lines.

@@ -1,4 +1,4 @@
-acts = input().split()
+acts = input("Acts: ").split()
 
 if len(acts) == 0:
     print("No acts")

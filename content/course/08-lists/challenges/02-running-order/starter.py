@@ -1,4 +1,4 @@
-acts = input().split()
+acts = input("Acts: ").split()
 
 for act in acts:
     print(act)

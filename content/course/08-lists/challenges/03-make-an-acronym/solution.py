@@ -1,4 +1,4 @@
-phrase = input()
+phrase = input("Phrase: ")
 
 letters = []
 for word in phrase.split():

@@ -1,3 +1,3 @@
-phrase = input()
+phrase = input("Phrase: ")
 
 # Split the phrase into words.

@@ -1,4 +1,4 @@
-words = input().split()
+words = input("Scores: ").split()
 scores = [int(word) for word in words]
 
 print(sum(scores))

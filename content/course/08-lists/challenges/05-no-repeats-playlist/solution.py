@@ -6,6 +6,7 @@ def remove_repeats(songs):
     return unique
 
 
-playlist = input().split()
+# Leave the code below as it is.
+playlist = input("Songs: ").split()
 print(remove_repeats(playlist))
 print(len(playlist))

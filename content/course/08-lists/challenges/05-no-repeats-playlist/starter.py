@@ -2,6 +2,7 @@ def remove_repeats(songs):
     return songs
 
 
-playlist = input().split()
+# Leave the code below as it is.
+playlist = input("Songs: ").split()
 print(remove_repeats(playlist))
 print(len(playlist))

@@ -1,5 +1,5 @@
-players = input().split()
-turns = int(input())
+players = input("Players: ").split()
+turns = int(input("Turns: "))
 
 for turn in range(turns):
     players.insert(0, players.pop())

@@ -1,4 +1,4 @@
-players = input().split()
-turns = int(input())
+players = input("Players: ").split()
+turns = int(input("Turns: "))
 
 # Rotate the players, then print them.

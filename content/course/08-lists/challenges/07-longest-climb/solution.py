@@ -1,4 +1,4 @@
-words = input().split()
+words = input("Heights: ").split()
 heights = [int(word) for word in words]
 
 climb = [heights[0]]

@@ -1,6 +1,6 @@
 board = []
 for i in range(3):
-    board.append(input().split())
+    board.append(input("Row: ").split())
 
 lines = board.copy()
 down = []

@@ -1,5 +1,5 @@
 board = []
 for i in range(3):
-    board.append(input().split())
+    board.append(input("Row: ").split())
 
 # Check rows, columns and diagonals.

@@ -4,7 +4,7 @@ cities = {
     "NBO": "Nairobi",
     "OSL": "Oslo",
 }
-code = input()
+code = input("Code: ")
 
 code = code.upper()
 print(cities.get(code, "Unknown airport"))

@@ -4,6 +4,6 @@ cities = {
     "NBO": "Nairobi",
     "OSL": "Oslo",
 }
-code = input()
+code = input("Code: ")
 
 # Print the city.

@@ -1,5 +1,5 @@
-first = input().split()
-second = input().split()
+first = input("Yours: ").split()
+second = input("Theirs: ").split()
 
 shared = sorted(set(first) & set(second))
 if len(shared) == 0:

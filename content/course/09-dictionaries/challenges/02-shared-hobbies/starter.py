@@ -1,4 +1,4 @@
-first = input().split()
-second = input().split()
+first = input("Yours: ").split()
+second = input("Theirs: ").split()
 
 # Print the shared hobbies.

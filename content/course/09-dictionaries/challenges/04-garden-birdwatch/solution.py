@@ -1,4 +1,4 @@
-line = input()
+line = input("Birds: ")
 counts = {}
 
 for bird in line.lower().split():

@@ -1,4 +1,4 @@
-line = input()
+line = input("Birds: ")
 counts = {}
 
 # Count the birds, then print them.

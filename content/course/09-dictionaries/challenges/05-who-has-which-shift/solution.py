@@ -1,6 +1,7 @@
 rota = {}
-for i in range(int(input())):
-    name, day = input().split()
+for i in range(int(input("Shifts: "))):
+    line = input("Name and day: ")
+    name, day = line.split()
     if day not in rota:
         rota[day] = []
     rota[day].append(name)

@@ -1,5 +1,5 @@
-tiles = input()
-word = input()
+tiles = input("Tiles: ")
+word = input("Word: ")
 
 counts = {}
 for tile in tiles:

@@ -1,4 +1,4 @@
-tiles = input()
-word = input()
+tiles = input("Tiles: ")
+word = input("Word: ")
 
 # Can the tiles spell the word?

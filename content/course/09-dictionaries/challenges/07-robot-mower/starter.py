@@ -1,4 +1,4 @@
-moves = input()
+moves = input("Moves: ")
 x, y = 0, 0
 
 # Follow the moves.

@@ -1,6 +1,7 @@
 points = {}
-for i in range(int(input())):
-    home, a, away, b = input().split()
+for i in range(int(input("Matches: "))):
+    line = input("Match: ")
+    home, a, away, b = line.split()
     # Award the points for this match.
 
 print(points)

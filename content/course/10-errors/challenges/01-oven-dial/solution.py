@@ -1,5 +1,5 @@
 try:
-    degrees = int(input())
+    degrees = int(input("Degrees: "))
     print("Heating to", degrees)
 except ValueError:
     print("Digits only, please")

@@ -1,2 +1,2 @@
-degrees = input()
+degrees = input("Degrees: ")
 print("Heating to", degrees)

@@ -1,4 +1,4 @@
-readings = input().split()
+readings = input("Rainfall: ").split()
 total = 0
 dry_days = 0
 

@@ -1,4 +1,4 @@
-pieces = input().split()
+pieces = input("Prices: ").split()
 total = 0
 skipped = 0
 

@@ -1,6 +1,6 @@
 while True:
     try:
-        stars = int(input())
+        stars = int(input("Stars: "))
     except ValueError:
         print("Not a whole number")
     else:

@@ -1,3 +1,3 @@
-answer = input()
+answer = input("Stars: ")
 
 # Keep asking until the rating is valid.

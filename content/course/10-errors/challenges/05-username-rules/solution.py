@@ -7,7 +7,8 @@ def check_name(name):
         raise ValueError("has a space")
 
 
-username = input()
+# Leave the code below as it is.
+username = input("Username: ")
 try:
     check_name(username)
     print("Welcome,", username)

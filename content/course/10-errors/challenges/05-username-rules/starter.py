@@ -3,7 +3,8 @@ def check_name(name):
     return None
 
 
-username = input()
+# Leave the code below as it is.
+username = input("Username: ")
 try:
     check_name(username)
     print("Welcome,", username)

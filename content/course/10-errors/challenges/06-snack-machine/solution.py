@@ -3,8 +3,8 @@ prices = {
     "nuts": 2,
     "wrap": 5,
 }
-snack = input()
-answer = input()
+snack = input("Snack: ")
+answer = input("Quantity: ")
 
 try:
     price = prices[snack]

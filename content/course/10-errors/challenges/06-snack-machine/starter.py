@@ -3,7 +3,7 @@ prices = {
     "nuts": 2,
     "wrap": 5,
 }
-snack = input()
-answer = input()
+snack = input("Snack: ")
+answer = input("Quantity: ")
 
 # Print the price or the problem.

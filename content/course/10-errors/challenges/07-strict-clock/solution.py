@@ -12,7 +12,8 @@ def parse_time(text):
     return hour * 60 + minute
 
 
+# Leave the code below as it is.
 try:
-    print(parse_time(input()))
+    print(parse_time(input("Time: ")))
 except ValueError as error:
     print("Error:", error)

@@ -1,6 +1,6 @@
 import math
 
-width = float(input())
-height = float(input())
+width = float(input("Width: "))
+height = float(input("Height: "))
 
 print(math.ceil(width * height / 6))

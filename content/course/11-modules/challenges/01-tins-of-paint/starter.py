@@ -1,4 +1,4 @@
-width = float(input())
-height = float(input())
+width = float(input("Width: "))
+height = float(input("Height: "))
 
 print(width * height / 6)

@@ -1,7 +1,9 @@
 import math
 
-x1, y1 = [int(n) for n in input().split()]
-x2, y2 = [int(n) for n in input().split()]
+start = input("Start: ").split()
+end = input("End: ").split()
+x1, y1 = [int(n) for n in start]
+x2, y2 = [int(n) for n in end]
 
 across = x2 - x1
 up = y2 - y1

@@ -1,6 +1,7 @@
 from statistics import mean, median
 
-rents = [int(n) for n in input().split()]
+words = input("Rents: ").split()
+rents = [int(word) for word in words]
 
 print(f"Mean: {mean(rents):.1f}")
 print(f"Median: {median(rents):.1f}")

@@ -1,3 +1,4 @@
-rents = [int(n) for n in input().split()]
+words = input("Rents: ").split()
+rents = [int(word) for word in words]
 
 # Print the mean and the median.

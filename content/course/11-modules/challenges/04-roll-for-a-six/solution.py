@@ -1,6 +1,6 @@
 import random
 
-random.seed(int(input()))
+random.seed(int(input("Seed: ")))
 
 roll = 0
 while roll != 6:

@@ -1,5 +1,5 @@
 import random
 
-random.seed(int(input()))
+random.seed(int(input("Seed: ")))
 
 print(random.randint(1, 6))

@@ -1,7 +1,8 @@
 from datetime import date, timedelta
 
-ordered = date.fromisoformat(input())
-days = int(input())
+text = input("Order date: ")
+ordered = date.fromisoformat(text)
+days = int(input("Days: "))
 
 due = ordered + timedelta(days=days)
 if due.strftime("%A") == "Sunday":

@@ -1,6 +1,7 @@
 from datetime import date, timedelta
 
-ordered = date.fromisoformat(input())
-days = int(input())
+text = input("Order date: ")
+ordered = date.fromisoformat(text)
+days = int(input("Days: "))
 
 print(ordered)

@@ -1,7 +1,7 @@
 from collections import Counter
 
 ALPHABET = "abcdefghijklmnopqrstuvwxyz"
-line = input()
+line = input("Text: ")
 
 letters = []
 for character in line.lower():

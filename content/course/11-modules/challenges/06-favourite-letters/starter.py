@@ -1,6 +1,6 @@
 from collections import Counter
 
 ALPHABET = "abcdefghijklmnopqrstuvwxyz"
-line = input()
+line = input("Text: ")
 
 # Count the letters.

@@ -1,6 +1,6 @@
 from datetime import date
 
-year = int(input())
+year = int(input("Year: "))
 
 for month in range(1, 13):
     day = date(year, month, 13)

@@ -1,5 +1,5 @@
 from datetime import date
 
-year = int(input())
+year = int(input("Year: "))
 
 # Check the 13th of every month.

@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 
-pieces = input().split()
+pieces = input("Dates: ").split()
 
 days = set()
 for piece in pieces:

@@ -1,5 +1,5 @@
 from datetime import date, timedelta
 
-pieces = input().split()
+pieces = input("Dates: ").split()
 
 # Find the longest streak.

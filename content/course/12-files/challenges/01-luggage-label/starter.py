@@ -3,10 +3,12 @@ def save_label(name, city):
     return None
 
 
+# Leave the code below as it is.
 with open("label.txt", "w") as file:
     file.write("Old label\n")
 
-save_label(input(), input())
+traveller = input("Name: ")
+save_label(traveller, input("City: "))
 
 with open("label.txt") as file:
     print(file.read())

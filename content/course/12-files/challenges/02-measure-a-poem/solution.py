@@ -1,6 +1,8 @@
 with open("poem.txt", "w") as file:
-    for i in range(int(input())):
-        file.write(input() + "\n")
+    count = int(input("Lines: "))
+    for i in range(count):
+        text = input("Line: ")
+        file.write(text + "\n")
 
 line_count = 0
 word_count = 0

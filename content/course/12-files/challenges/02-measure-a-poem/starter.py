@@ -1,5 +1,7 @@
 with open("poem.txt", "w") as file:
-    for i in range(int(input())):
-        file.write(input() + "\n")
+    count = int(input("Lines: "))
+    for i in range(count):
+        text = input("Line: ")
+        file.write(text + "\n")
 
 # Read poem.txt and count.

@@ -3,10 +3,11 @@ def sign_book(name):
         file.write(f"{name} was here\n")
 
 
+# Leave the code below as it is.
 with open("book.txt", "w") as file:
     file.write("Visitors\n")
 
-for visitor in input().split():
+for visitor in input("Names: ").split():
     sign_book(visitor)
 
 with open("book.txt") as file:

@@ -1,7 +1,9 @@
 with open("notes.txt", "w") as file:
-    for i in range(int(input())):
-        file.write(input() + "\n")
-query = input()
+    count = int(input("Lines: "))
+    for i in range(count):
+        text = input("Line: ")
+        file.write(text + "\n")
+query = input("Search for: ")
 
 with open("notes.txt") as file:
     lines = file.read().splitlines()

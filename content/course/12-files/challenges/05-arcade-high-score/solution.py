@@ -15,7 +15,8 @@ def record_score(score):
     return is_record
 
 
-for word in input().split():
+# Leave the code below as it is.
+for word in input("Scores: ").split():
     print(record_score(int(word)))
 
 path = Path("best.txt")

@@ -2,8 +2,9 @@ import csv
 
 with open("bank.csv", "w") as f:
     f.write("shop,kind,cost\n")
-    for i in range(int(input())):
-        f.write(input() + "\n")
+    count = int(input("Rows: "))
+    for i in range(count):
+        f.write(input("Row: ") + "\n")
 
 totals = {}
 with open("bank.csv", newline="") as f:

@@ -2,7 +2,8 @@ import csv
 
 with open("bank.csv", "w") as f:
     f.write("shop,kind,cost\n")
-    for i in range(int(input())):
-        f.write(input() + "\n")
+    count = int(input("Rows: "))
+    for i in range(count):
+        f.write(input("Row: ") + "\n")
 
 # Read bank.csv and total each kind.

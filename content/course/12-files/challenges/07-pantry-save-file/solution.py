@@ -17,10 +17,12 @@ def update_stock(food, change):
         json.dump(stock, f)
 
 
+# Leave the code below as it is.
 with open("pantry.json", "w") as f:
-    f.write(input())
+    f.write(input("File text: "))
 
-update_stock(input(), int(input()))
+name = input("Food: ")
+update_stock(name, int(input("Change: ")))
 
 with open("pantry.json") as f:
     text = f.read()

@@ -5,7 +5,9 @@ class Book:
         self.bookmark = 0
 
 
-book = Book(input(), int(input()))
+# Leave the code below as it is.
+name = input("Title: ")
+book = Book(name, int(input("Pages: ")))
 print(book.title)
 print("Page", book.bookmark, end=" ")
 print("of", book.pages)

@@ -11,8 +11,9 @@ class Speaker:
             self.volume -= 1
 
 
+# Leave the code below as it is.
 speaker = Speaker()
-for press in input():
+for press in input("Presses: "):
     if press == "+":
         speaker.turn_up()
     else:

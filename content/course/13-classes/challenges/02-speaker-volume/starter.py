@@ -9,8 +9,9 @@ class Speaker:
         return None
 
 
+# Leave the code below as it is.
 speaker = Speaker()
-for press in input():
+for press in input("Presses: "):
     if press == "+":
         speaker.turn_up()
     else:

@@ -9,4 +9,7 @@ class Review:
         return f"{self.title} [{bar}]"
 
 
-print(Review(input(), int(input())))
+# Leave the code below as it is.
+film = input("Title: ")
+rating = int(input("Stars: "))
+print(Review(film, rating))

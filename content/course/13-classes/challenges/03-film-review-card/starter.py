@@ -6,4 +6,7 @@ class Review:
     # Add __str__ here.
 
 
-print(Review(input(), int(input())))
+# Leave the code below as it is.
+film = input("Title: ")
+rating = int(input("Stars: "))
+print(Review(film, rating))

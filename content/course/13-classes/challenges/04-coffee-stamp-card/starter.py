@@ -3,9 +3,10 @@ class StampCard:
         return 3
 
 
+# Leave the code below as it is.
 cards = {}
 prices = []
-for name in input().split():
+for name in input("Customers: ").split():
     if name not in cards:
         cards[name] = StampCard()
     card = cards[name]

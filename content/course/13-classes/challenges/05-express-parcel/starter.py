@@ -13,7 +13,8 @@ class Express(Parcel):
     """A parcel with faster delivery."""
 
 
-kg = int(input())
+# Leave the code below as it is.
+kg = int(input("Kilos: "))
 for parcel in [Parcel(kg), Express(kg)]:
     price = parcel.get_price()
     days = parcel.get_days()

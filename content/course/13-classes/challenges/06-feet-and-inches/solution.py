@@ -16,8 +16,10 @@ class Length:
         return mine == other.get_inches()
 
 
+# Leave the code below as it is.
 def read_length():
-    feet, inches = input().split()
+    line = input("Length: ")
+    feet, inches = line.split()
     return Length(int(feet), int(inches))
 
 

@@ -10,8 +10,10 @@ class Length:
         return False
 
 
+# Leave the code below as it is.
 def read_length():
-    feet, inches = input().split()
+    line = input("Length: ")
+    feet, inches = line.split()
     return Length(int(feet), int(inches))
 
 

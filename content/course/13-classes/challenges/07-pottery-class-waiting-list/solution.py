@@ -23,8 +23,9 @@ class Course:
                 self.booked.append(first)
 
 
-course = Course(int(input()))
-for change in input().split():
+# Leave the code below as it is.
+course = Course(int(input("Seats: ")))
+for change in input("Changes: ").split():
     if change[0] == "+":
         course.add_person(change[1:])
     else:

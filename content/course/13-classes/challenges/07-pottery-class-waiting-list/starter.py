@@ -11,8 +11,9 @@ class Course:
         return None
 
 
-course = Course(int(input()))
-for change in input().split():
+# Leave the code below as it is.
+course = Course(int(input("Seats: ")))
+for change in input("Changes: ").split():
     if change[0] == "+":
         course.add_person(change[1:])
     else:

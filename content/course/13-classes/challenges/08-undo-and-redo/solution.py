@@ -18,8 +18,9 @@ class Editor:
             self.words.append(word)
 
 
+# Leave the code below as it is.
 editor = Editor()
-for action in input().split():
+for action in input("Edits: ").split():
     if action == "<":
         editor.undo_edit()
     elif action == ">":

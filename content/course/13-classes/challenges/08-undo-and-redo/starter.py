@@ -12,8 +12,9 @@ class Editor:
         return None
 
 
+# Leave the code below as it is.
 editor = Editor()
-for action in input().split():
+for action in input("Edits: ").split():
     if action == "<":
         editor.undo_edit()
     elif action == ">":

@@ -5,4 +5,5 @@ def find_pair(row):
     return None
 
 
-print(find_pair(input()))
+# Leave the code below as it is.
+print(find_pair(input("Row: ")))

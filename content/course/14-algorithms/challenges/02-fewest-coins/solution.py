@@ -1,5 +1,5 @@
 coins = [50, 20, 10, 5, 2, 1]
-amount = int(input())
+amount = int(input("Change: "))
 
 for coin in coins:
     count = amount // coin

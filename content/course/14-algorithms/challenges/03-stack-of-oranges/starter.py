@@ -2,4 +2,6 @@ def count_oranges(layers):
     return 0
 
 
-print(count_oranges(int(input())))
+# Leave the code below as it is.
+layer_count = int(input("Layers: "))
+print(count_oranges(layer_count))

@@ -1,5 +1,5 @@
-page_count = int(input())
-target = int(input())
+page_count = int(input("Pages: "))
+target = int(input("Find page: "))
 
 low, high = 1, page_count
 while low <= high:

@@ -1,4 +1,4 @@
-page_count = int(input())
-target = int(input())
+page_count = int(input("Pages: "))
+target = int(input("Find page: "))
 
 # Print each page that you open.

@@ -1,4 +1,5 @@
-row = [int(n) for n in input().split()]
+words = input("Volumes: ").split()
+row = [int(word) for word in words]
 swap_count = 0
 
 swapped = True

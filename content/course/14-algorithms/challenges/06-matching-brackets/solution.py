@@ -14,7 +14,8 @@ def is_balanced(code):
     return len(stack) == 0
 
 
-if is_balanced(input()):
+# Leave the code below as it is.
+if is_balanced(input("Code: ")):
     print("Balanced")
 else:
     print("Broken")

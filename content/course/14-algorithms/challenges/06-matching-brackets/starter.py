@@ -5,7 +5,8 @@ def is_balanced(code):
     return False
 
 
-if is_balanced(input()):
+# Leave the code below as it is.
+if is_balanced(input("Code: ")):
     print("Balanced")
 else:
     print("Broken")

@@ -1,5 +1,6 @@
-stamps = [int(n) for n in input().split()]
-postage = int(input())
+words = input("Stamps: ").split()
+stamps = [int(word) for word in words]
+postage = int(input("Postage: "))
 
 best = {0: 0}
 for amount in range(1, postage + 1):

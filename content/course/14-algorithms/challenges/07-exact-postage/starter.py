@@ -1,4 +1,5 @@
-stamps = [int(n) for n in input().split()]
-postage = int(input())
+words = input("Stamps: ").split()
+stamps = [int(word) for word in words]
+postage = int(input("Postage: "))
 
 # Find the fewest stamps.

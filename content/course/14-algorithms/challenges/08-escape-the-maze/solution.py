@@ -1,8 +1,8 @@
 from collections import deque
 
 maze = []
-for i in range(int(input())):
-    maze.append(input())
+for i in range(int(input("Rows: "))):
+    maze.append(input("Row: "))
 
 floor = set()
 for r, row in enumerate(maze):
