@@ -62,9 +62,10 @@ export function findContinuation(items: CourseItem[], progress: Progress): Conti
     return { kind: "complete" };
   }
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  const [latestItem] = [...progress]
-    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))
-    .flatMap((entry) => itemsById.get(entry.itemId) ?? []);
+  const [latestItem] = progress
+    .map((entry) => ({ itemId: entry.itemId, time: Date.parse(entry.updatedAt) }))
+    .sort((left, right) => right.time - left.time)
+    .flatMap(({ itemId }) => itemsById.get(itemId) ?? []);
   if (latestItem === undefined) {
     return { kind: "start", item: firstIncompleteItem };
   }

@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { memoizeByServices } from "@/services/memoize-by-services";
 import type { Services } from "@/services/services";
 import { useServices } from "@/services/services-context";
@@ -16,8 +17,9 @@ export const getProgress = memoizeByServices((services) =>
   }),
 );
 
-export function useProgress(): Progress {
-  return useStore(getProgress(useServices()).store);
+/** Re-renders only when the selection changes, as each keystroke in a challenge updates the store. */
+export function useProgress<Selection>(select: (progress: Progress) => Selection): Selection {
+  return useStore(getProgress(useServices()).store, useShallow(select));
 }
 
 export function recordActivity(services: Services, activity: Omit<Activity, "updatedAt">): void {

@@ -56,9 +56,10 @@ export function mergeProgress(current: Progress, restored: Progress): Progress {
 }
 
 /** A lesson is complete once viewed, and a challenge once solved. */
+export function isEntryComplete({ itemType, state }: ProgressEntry): boolean {
+  return itemType === "lesson" ? state !== "notStarted" : state === "solved";
+}
+
 export function getCompletedIds(progress: Progress): Set<string> {
-  const completedEntries = progress.filter(({ itemType, state }) =>
-    itemType === "lesson" ? state !== "notStarted" : state === "solved",
-  );
-  return new Set(completedEntries.map((entry) => entry.itemId));
+  return new Set(progress.filter(isEntryComplete).map((entry) => entry.itemId));
 }

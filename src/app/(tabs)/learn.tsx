@@ -1,11 +1,3 @@
-import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { LearnScreen } from "@/learn/learn-screen";
 
-export default function LearnRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Learn" />
-    </Screen>
-  );
-}
+export default LearnScreen;

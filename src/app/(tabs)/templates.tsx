@@ -1,11 +1,3 @@
-import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { TemplatesScreen } from "@/templates/templates-screen";
 
-export default function TemplatesRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Templates" />
-    </Screen>
-  );
-}
+export default TemplatesScreen;

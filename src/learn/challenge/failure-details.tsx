@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/components/ui/button";
+import { CodeText } from "@/components/ui/code-text";
+import { Text } from "@/components/ui/text";
+import { TEST_TIMEOUT_MS, type TestResult } from "./check-challenge";
+import { describeDifference, findFirstDifference } from "./compare-output";
+import { ValueBox, ValueBoxes } from "./value-boxes";
+
+/** The end of a traceback names the error, and stderr has no length limit. */
+const MAX_ERROR_LENGTH = 1200;
+
+const TIMEOUT_MESSAGE = `Your program was still running after ${TEST_TIMEOUT_MS / 1000} seconds. Look for a loop that never ends.`;
+
+function describeFailure({ test, verdict, run }: TestResult): string {
+  if (verdict === "timedOut") {
+    return TIMEOUT_MESSAGE;
+  }
+  if (run.errorType === "EOFError") {
+    return "Your program asked for more input than this test gives it.";
+  }
+  if (verdict === "error") {
+    return "Your program stopped with an error.";
+  }
+  const difference = findFirstDifference(test.expectedStdout, run.stdout);
+  return difference === null || run.droppedLineCount > 0
+    ? "Your program printed far too many lines."
+    : describeDifference(difference);
+}
+
+interface FailureDetailsProps {
+  result: TestResult;
+  onGoToLine: (line: number) => void;
+  /** The explanation of the error. */
+  children: ReactNode;
+}
+
+export function FailureDetails({ result, onGoToLine, children }: FailureDetailsProps): ReactNode {
+  const { test, verdict, run } = result;
+  const { errorLine } = run;
+  const errorText = [run.stderr.trimEnd(), ...run.systemLines].join("\n").trim();
+  return (
+    <View style={styles.details}>
+      <Text>{describeFailure(result)}</Text>
+      <ValueBoxes>
+        {test.stdin !== "" && <ValueBox label="Input" text={test.stdin} />}
+        <ValueBox label="Expected" text={test.expectedStdout} />
+        {(verdict === "wrongOutput" || run.stdout !== "") && (
+          <ValueBox
+            label="Your output"
+            text={run.stdout}
+            wrongLineNumber={findFirstDifference(test.expectedStdout, run.stdout)?.lineNumber}
+          />
+        )}
+      </ValueBoxes>
+      {verdict === "error" && errorText !== "" && (
+        <CodeText tone="error" style={styles.error}>
+          {errorText.slice(-MAX_ERROR_LENGTH)}
+        </CodeText>
+      )}
+      {verdict === "error" && errorLine !== null && (
+        <Button
+          label={`Go to line ${errorLine}`}
+          variant="outline"
+          size="compact"
+          onPress={() => onGoToLine(errorLine)}
+          style={styles.lineButton}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, radii, spacing }) => ({
+  details: { gap: spacing[8], paddingHorizontal: spacing[12], paddingBottom: spacing[12] },
+  error: { padding: spacing[12], borderRadius: radii.card, backgroundColor: colors.errorSurface },
+  lineButton: { alignSelf: "flex-start" },
+}));
