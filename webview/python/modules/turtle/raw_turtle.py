@@ -63,7 +63,7 @@ class RawTurtle(Painter):
         width = float(self._pen["pensize"])
         diameter = size or max(width + 4, 2 * width)
         check_number("size", diameter)
-        dot_color = resolve_color(self._parse_color(color) if color else self._pen["pencolor"])
+        dot_color = resolve_color(self._parse_color(color or (self._pen["pencolor"],)))
         self._begin_action()
         duration_ms = self.screen._get_duration_ms(1)
         self._add_mark("dot", size=max(1, round_pixels(diameter)), color=dot_color, ms=duration_ms)

@@ -1,0 +1,103 @@
+import type { Cursor } from "./cursor";
+import type { Drawing } from "./drawing";
+import { type DrawingCommand, getDurationMs } from "./drawing-command";
+import { createLineFigure, type Figure } from "./figure";
+import { type Layer, Scene } from "./scene";
+
+/** A longer animation is accelerated to fit. */
+export const MAX_ANIMATION_MS = 15_000;
+/** Bounds the work of one frame, so that Stop responds while a large drawing appears. */
+const MAX_COMMANDS_PER_FRAME = 2000;
+
+/** What to render at one moment. */
+export interface Picture {
+  background: string;
+  layers: Layer[];
+  /** The part of a line that a turtle has covered so far. */
+  partialLine: Figure | null;
+  cursors: Cursor[];
+  /** The number of commands that have been applied completely. */
+  commandCount: number;
+  /** True when no further command can be shown. */
+  isFull: boolean;
+}
+
+/** Applies the commands of one drawing to a scene as time passes. */
+export class Player {
+  private scene = new Scene();
+  private commandCount = 0;
+  /** Animation time already spent on the next command. */
+  private progressMs = 0;
+
+  /** Plays `elapsedMs` of the animation. Infinity plays as much as fits in one frame. */
+  advance(drawing: Drawing, elapsedMs: number): Picture {
+    const rate = Math.max(1, drawing.durationMs / MAX_ANIMATION_MS);
+    const endCount = this.commandCount + MAX_COMMANDS_PER_FRAME;
+    let availableMs = this.progressMs + elapsedMs * rate;
+    this.progressMs = 0;
+    for (const command of drawing.commands.slice(this.commandCount, endCount)) {
+      if (availableMs < getDurationMs(command)) {
+        this.progressMs = availableMs;
+        break;
+      }
+      availableMs -= getDurationMs(command);
+      this.applyCommand(command);
+    }
+    return this.getPicture(drawing);
+  }
+
+  /** Jumps to the state after the first `commandCount` commands. */
+  seek(drawing: Drawing, commandCount: number): Picture {
+    if (commandCount < this.commandCount) {
+      this.scene = new Scene();
+      this.commandCount = 0;
+    }
+    this.progressMs = 0;
+    for (const command of drawing.commands.slice(this.commandCount, commandCount)) {
+      this.applyCommand(command);
+    }
+    return this.getPicture(drawing);
+  }
+
+  getPicture(drawing: Drawing): Picture {
+    const { scene, commandCount } = this;
+    const picture: Picture = {
+      background: scene.background,
+      layers: scene.getLayers(),
+      partialLine: null,
+      cursors: [...scene.cursors.values()].filter((cursor) => cursor.isVisible),
+      commandCount,
+      isFull: scene.isFull,
+    };
+    return this.addMotion(picture, drawing.commands[commandCount]);
+  }
+
+  private applyCommand(command: DrawingCommand): void {
+    if (!this.scene.isFull) {
+      this.scene.applyCommand(command);
+      this.commandCount += 1;
+    }
+  }
+
+  private addMotion(picture: Picture, command: DrawingCommand | undefined): Picture {
+    if (this.progressMs === 0 || (command?.op !== "line" && command?.op !== "move")) {
+      return picture;
+    }
+    const start = this.scene.cursors.get(command.turtle);
+    if (start === undefined) {
+      return picture;
+    }
+    const fraction = this.progressMs / command.ms;
+    const moved: Cursor = {
+      ...start,
+      x: start.x + (command.x - start.x) * fraction,
+      y: start.y + (command.y - start.y) * fraction,
+      angle: start.angle + (command.angle - start.angle) * fraction,
+    };
+    return {
+      ...picture,
+      partialLine: command.op === "line" ? createLineFigure(start, moved) : null,
+      cursors: picture.cursors.map((cursor) => (cursor === start ? moved : cursor)),
+    };
+  }
+}

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import type { Drawing } from "./drawing";
+import { type Picture, Player } from "./player";
+
+export interface Playback {
+  picture: Picture;
+  isPlaying: boolean;
+  skipToEnd: () => void;
+  replay: () => void;
+}
+
+/** Frames stop while the app is in the background, and that time is not played. */
+const MAX_FRAME_INTERVAL_MS = 250;
+
+// A list can unmount and remount the view, and the animation must not start again when it does.
+const players = new WeakMap<object, Player>();
+
+export function usePlayback(drawing: Drawing): Playback {
+  const player = players.get(drawing.identity) ?? new Player();
+  players.set(drawing.identity, player);
+  const [state, setState] = useState(() => createState(player, player.getPicture(drawing)));
+  if (state.player !== player) {
+    setState(createState(player, player.getPicture(drawing)));
+  }
+  const { picture, isSkipping } = state;
+  const isMotionReduced = useReducedMotion();
+  const isPlaying = !picture.isFull && picture.commandCount < drawing.commands.length;
+
+  const playFrame = useEffectEvent((elapsedMs: number) => {
+    const nextPicture = player.advance(
+      drawing,
+      isSkipping || isMotionReduced ? Infinity : elapsedMs,
+    );
+    setState((current) => ({ ...current, picture: nextPicture }));
+  });
+
+  useEffect(() => {
+    if (!isPlaying) {
+      return undefined;
+    }
+    let previousTime = performance.now();
+    let frameId = requestAnimationFrame(handleFrame);
+    function handleFrame(): void {
+      const time = performance.now();
+      frameId = requestAnimationFrame(handleFrame);
+      playFrame(Math.min(time - previousTime, MAX_FRAME_INTERVAL_MS));
+      previousTime = time;
+    }
+    return () => cancelAnimationFrame(frameId);
+  }, [isPlaying, player]);
+
+  return {
+    picture,
+    isPlaying,
+    skipToEnd: () => setState((current) => ({ ...current, isSkipping: true })),
+    replay: () => setState(createState(player, player.seek(drawing, 0))),
+  };
+}
+
+interface PlaybackState {
+  player: Player;
+  picture: Picture;
+  isSkipping: boolean;
+}
+
+function createState(player: Player, picture: Picture): PlaybackState {
+  return { player, picture, isSkipping: false };
+}
