@@ -49,7 +49,11 @@ function completeName(context: CompletionContext): CompletionResult | null {
   const { state, pos } = context;
   const word = context.matchBefore(NAME);
   const nodeName = syntaxTree(state).resolveInner(pos, -1).name;
-  if (word === null || TEXT_NODE_NAMES.includes(nodeName) || context.matchBefore(DEFINITION_START)) {
+  if (
+    word === null ||
+    TEXT_NODE_NAMES.includes(nodeName) ||
+    context.matchBefore(DEFINITION_START)
+  ) {
     return null;
   }
   const { from, text } = word;

@@ -12,6 +12,7 @@ import { EditorView, type ViewUpdate } from "@codemirror/view";
 import type { AppMessage, EditorSettings, TextChange } from "@/editor/editor-messages";
 import { getCodeStart } from "./commands";
 import { createSettingsExtension, editingExtensions } from "./extensions";
+import { detectIndentUnit } from "./indentation";
 import { sendMessage } from "./send-message";
 import { createSyntaxMarks } from "./syntax-marks";
 
@@ -89,6 +90,7 @@ export function createDocumentViews(parent: HTMLElement): DocumentViews {
       extensions: [
         EditorView.updateListener.of((update) => reportUpdate(documentId, update)),
         editingExtensions,
+        detectIndentUnit(content),
         createSyntaxMarks(documentId),
         settingsCompartment.of(settingsExtension),
       ],

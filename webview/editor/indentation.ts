@@ -1,13 +1,12 @@
 import { indentLess, indentMore } from "@codemirror/commands";
 import {
-  getIndentUnit,
   indentOnInput,
   indentService,
   indentUnit,
   syntaxTree,
   type IndentContext,
 } from "@codemirror/language";
-import { countColumn, EditorState, type Extension } from "@codemirror/state";
+import { countColumn, EditorState, Prec, type Extension } from "@codemirror/state";
 import { keymap, type EditorView } from "@codemirror/view";
 
 /** For each keyword that continues a statement, the clauses that it can follow. */
@@ -22,6 +21,17 @@ const BRACKET_PAIRS = ["()", "[]", "{}"];
 
 export function getIndentation(lineText: string): string {
   return lineText.slice(0, lineText.search(/[^ \t]|$/));
+}
+
+/** Python rejects a block that mixes tabs and spaces, so pasted code keeps its tabs. */
+function getUnitAfter(state: EditorState, indentation: string): string {
+  return indentation.includes("\t") ? "\t" : state.facet(indentUnit);
+}
+
+/** Overrides the tab width setting when the first block of `content` is indented with a tab. */
+export function detectIndentUnit(content: string): Extension {
+  const usesTabs = /:[ \t]*\n+([ \t])/.exec(content)?.[1] === "\t";
+  return usesTabs ? Prec.high(indentUnit.of("\t")) : [];
 }
 
 function isInString(state: EditorState, offset: number): boolean {
@@ -41,8 +51,7 @@ function insertIndentedNewline(view: EditorView): boolean {
   const line = state.doc.lineAt(from);
   const textBefore = state.sliceDoc(line.from, from);
   const indentation = getIndentation(textBefore);
-  // Python rejects a block that mixes tabs and spaces.
-  const unit = indentation.includes("\t") ? "\t" : state.facet(indentUnit);
+  const unit = getUnitAfter(state, indentation);
   const isBetweenBrackets = BRACKET_PAIRS.includes(state.sliceDoc(Math.max(0, from - 1), to + 1));
   const opensBlock = isBetweenBrackets || endsInColon(state, line.from, from);
   const beforeCursor = `\n${indentation}${opensBlock ? unit : ""}`;
@@ -61,7 +70,7 @@ function insertIndentedNewline(view: EditorView): boolean {
   return true;
 }
 
-/** Indents the selected lines, or inserts spaces up to the next tab stop. */
+/** Indents the selected lines, or inserts white space up to the next tab stop. */
 export function insertIndent(view: EditorView): boolean {
   const { state } = view;
   const { head, empty } = state.selection.main;
@@ -69,9 +78,9 @@ export function insertIndent(view: EditorView): boolean {
     return indentMore(view);
   }
   const textBefore = state.sliceDoc(state.doc.lineAt(head).from, head);
-  const width = getIndentUnit(state);
-  const spaces = " ".repeat(width - (countColumn(textBefore, state.tabSize) % width));
-  view.dispatch(state.replaceSelection(spaces), { userEvent: "input", scrollIntoView: true });
+  const unit = getUnitAfter(state, getIndentation(textBefore));
+  const text = unit.slice(countColumn(textBefore, state.tabSize) % unit.length);
+  view.dispatch(state.replaceSelection(text), { userEvent: "input", scrollIntoView: true });
   return true;
 }
 
