@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Outcome, Project } from "@/projects/project";
+import type { Outcome, Project, ProjectDraft } from "@/projects/project";
 import { createProjectStore } from "@/projects/project-store";
 import { createStorage } from "@/storage/storage";
 import { createFakeKeyValueStore } from "./fakes/key-value-store";
@@ -34,6 +34,14 @@ export async function launchProjects(keyValueStore = createFakeKeyValueStore()) 
     /** Launches again from what is stored now. Injected failures do not carry over. */
     restart: () => launchProjects(createFakeKeyValueStore(keyValueStore.items)),
   };
+}
+
+/** Returns a store that holds `drafts`, to launch the app from. The last draft is listed first. */
+export async function saveProjects(drafts: ProjectDraft[]) {
+  const { projects, storage, keyValueStore } = await launchProjects();
+  const projectIds = drafts.map((draft) => projects.create(draft).id);
+  await storage.flush();
+  return { keyValueStore: createFakeKeyValueStore(keyValueStore.items), projectIds };
 }
 
 export function getValue<Value>(outcome: Outcome<Value>): Value {
