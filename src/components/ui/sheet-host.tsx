@@ -47,7 +47,7 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
     if (!sheet.hasTextField || !isOpen) {
       void KeyboardController.dismiss();
     }
-  }, [sheet, isOpen]);
+  }, [sheet.hasTextField, isOpen]);
 
   useEffect(() => {
     if (!isOpen) {

@@ -49,3 +49,7 @@ export function removeSheet(sheetId: number): void {
   // `onClose` may have opened the next sheet.
   sheetStore.setState((state) => (state.sheetId === sheetId ? { sheet: null } : state));
 }
+
+export function setSheetTitle(title: string): void {
+  sheetStore.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, title } }));
+}
