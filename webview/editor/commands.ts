@@ -13,6 +13,7 @@ import type { EditorState } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 import type { EditorCommand } from "@/editor/editor-messages";
 import { getIndentation, insertIndent } from "./indentation";
+import { typeOverTripleQuote } from "./triple-quotes";
 
 const COMMANDS: Record<EditorCommand, (view: EditorView) => void> = {
   indent: insertIndent,
@@ -44,6 +45,9 @@ export function runCommand(view: EditorView, command: EditorCommand): void {
 /** Inserts `text` at the selection as a keystroke would, pairing a bracket or quote. */
 export function insertSymbol(view: EditorView, text: string): void {
   focusView(view);
+  if (typeOverTripleQuote(view, text)) {
+    return;
+  }
   const { state } = view;
   view.dispatch(
     insertBracket(state, text) ??

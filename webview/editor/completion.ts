@@ -17,7 +17,8 @@ import { GLOBAL_COMPLETIONS, METHOD_COMPLETIONS } from "./python-names";
 const NAME = /[\p{L}\p{N}_]*$/u;
 const WHOLE_NAME = /^[\p{L}\p{N}_]+$/u;
 const TEXT_NODE_NAMES = ["String", "FormatString", "Comment", "Number"];
-const DEFINITION_START = /\b(def|class)\s+\S*$/;
+/** A name that is being defined, or the fraction of a number. */
+const UNKNOWN_WORD = /\b((def|class)\s+|\d+\.)\w*$/;
 /** Bounds the scan for names, which runs at the start of each word. */
 const SCAN_RADIUS = 10_000;
 const FILE_NAME_BOOST = 50;
@@ -49,11 +50,7 @@ function completeName(context: CompletionContext): CompletionResult | null {
   const { state, pos } = context;
   const word = context.matchBefore(NAME);
   const nodeName = syntaxTree(state).resolveInner(pos, -1).name;
-  if (
-    word === null ||
-    TEXT_NODE_NAMES.includes(nodeName) ||
-    context.matchBefore(DEFINITION_START)
-  ) {
+  if (word === null || TEXT_NODE_NAMES.includes(nodeName) || context.matchBefore(UNKNOWN_WORD)) {
     return null;
   }
   const { from, text } = word;

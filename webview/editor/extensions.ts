@@ -24,6 +24,7 @@ import { searchHighlighting } from "./search";
 import { sendMessage } from "./send-message";
 import { createSizeLimit } from "./size-limit";
 import { editorTheme } from "./theme";
+import { tripleQuoteInput } from "./triple-quotes";
 
 function bindShortcut(key: string, action: ShortcutAction): KeyBinding {
   return {
@@ -49,6 +50,7 @@ export const editingExtensions: Extension = [
   indentationMarkers({ highlightActiveBlock: false, colors: { dark: colors.secondary } }),
   history(),
   literalInput,
+  tripleQuoteInput,
   closeBrackets(),
   bracketMatching(),
   completion,
