@@ -1,0 +1,7 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { advanceTime } from "./render-app";
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
