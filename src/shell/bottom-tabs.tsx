@@ -8,6 +8,7 @@ import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { ActiveRunBar } from "@/console/active-run-bar";
 import { colors, fonts, sizes, spacing } from "@/styles/tokens";
 
 const TABS = [
@@ -30,7 +31,8 @@ export function BottomTabs(): ReactNode {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const selectedRouteName = state.routeNames[state.index];
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <ActiveRunBar />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {
           const isSelected = routeName === selectedRouteName;

@@ -1,0 +1,83 @@
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import Eraser from "lucide-react-native/icons/eraser";
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
+import { NotFoundScreen } from "@/components/ui/not-found-screen";
+import { Screen } from "@/components/ui/screen";
+import { showToast } from "@/components/ui/toast-store";
+import { useOpenProject } from "@/projects/use-open-project";
+import { useServices } from "@/services/services-context";
+import { ConsoleOutput } from "./console-output";
+import { type ConsoleLine, joinLines } from "./output/console-line";
+import { returnToEditor } from "./project-error-actions";
+import { RunButton } from "./run-button";
+import { startProjectRun } from "./run-project";
+import { getRunRecords } from "./run-records";
+import { getRunStore } from "./run-store";
+import { getStatusText } from "./status-text";
+import { useRunStatus } from "./use-run-session";
+
+async function copyOutput(lines: ConsoleLine[]): Promise<void> {
+  const isCopied = await setStringAsync(joinLines(lines)).catch(() => false);
+  if (isCopied) {
+    showToast("Output copied", "success");
+  } else {
+    showToast("The output couldn't be copied. It may be too long.", "error");
+  }
+}
+
+export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
+  const services = useServices();
+  const runs = getRunStore(services);
+  const projectState = useOpenProject(projectId);
+  const isIdle = useRunStatus(projectId) === "idle";
+
+  if (projectState.status === "notFound") {
+    return <NotFoundScreen subject="Project" />;
+  }
+  const projectName = projectState.status === "ready" ? projectState.project.name : "";
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen isFullWidth>
+        <Header title="Console" subtitle={projectName}>
+          <IconButton
+            icon={Copy}
+            label="Copy"
+            isDisabled={isIdle}
+            onPress={() => void copyOutput(runs.getSession(projectId).getState().lines)}
+          />
+          <IconButton icon={Eraser} label="Clear" isDisabled={isIdle} onPress={() => runs.clearOutput(projectId)} />
+          <RunButton sessionId={projectId} onRun={() => void startProjectRun(services, projectId)} />
+        </Header>
+        {isIdle ? (
+          <EmptyConsole projectId={projectId} />
+        ) : (
+          <ConsoleOutput
+            sessionId={projectId}
+            onGoToLine={(location) => returnToEditor(projectId, location)}
+          />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function EmptyConsole({ projectId }: { projectId: string }): ReactNode {
+  const lastRun = useStore(getRunRecords(useServices()).store, (records) =>
+    records.find((record) => record.projectId === projectId),
+  );
+  const lastRunText = lastRun ? `\nLast run: ${getStatusText(lastRun.status, lastRun.durationMs)}` : "";
+  return (
+    <EmptyState
+      icon={SquareTerminal}
+      title="Nothing here yet"
+      message={`Tap Run to see what your program prints.${lastRunText}`}
+    />
+  );
+}
