@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
 import { toFiles } from "@test/project-fixtures";
 import { seedProjects } from "../scripts/seed-projects";
+import { getActiveLineNumber, setCode } from "./editor/editor-actions";
 import { test } from "./fixtures";
 
 function getRow(page: Page, projectName: string) {
@@ -58,6 +59,19 @@ test("a long press opens the project's menu instead of the project", async ({ pa
 
   await expect(page.getByRole("button", { name: "Duplicate" })).toBeVisible();
   await expect(page).toHaveURL("/");
+});
+
+test("a content match opens at its line, and the results follow an edit", async ({ page }) => {
+  const files = toFiles({ "main.py": "", "money.py": "# Rates\n\nEURO = 2" });
+  await seedProjects(page, [{ name: "Tips", files }]);
+  await page.getByRole("textbox", { name: "Search names and code" }).fill("euro");
+
+  await page.getByText("money.py · line 3").click();
+  await expect(getActiveLineNumber(page)).toHaveText("3");
+  await setCode(page, "EURO = 3");
+  await page.getByRole("button", { name: "Go back" }).click();
+
+  await expect(getRow(page, "Tips")).toHaveAccessibleName("Tips, money.py, line 1, EURO = 3");
 });
 
 test("a shared zip imports as the same project", async ({ page }) => {

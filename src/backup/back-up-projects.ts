@@ -54,9 +54,8 @@ export async function backUpProjects(services: Services): Promise<void> {
   if (omissions.length > 0) {
     await showNotice("Left out of this backup", omissions);
   }
-  await shareFile(services, {
-    fileName: `pynook-backup-${formatLocalDate(new Date())}.zip`,
-    mimeType: ZIP_MIME_TYPE,
-    bytes: writeArchive(projects, progress.store.getState()),
-  });
+  const fileName = `pynook-backup-${formatLocalDate(new Date())}.zip`;
+  await shareFile(services, { fileName, mimeType: ZIP_MIME_TYPE }, () =>
+    writeArchive(projects, progress.store.getState()),
+  );
 }

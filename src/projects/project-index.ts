@@ -40,11 +40,16 @@ function sortByLastEdit(summaries: ProjectSummary[]): ProjectSummary[] {
   );
 }
 
-function isSummaryCurrent(summary: ProjectSummary, project: Project, isFirst: boolean): boolean {
+/** An edit time may lag while the row keeps its position, so typing changes the index rarely. */
+function isSummaryCurrent(
+  summary: ProjectSummary,
+  project: Project,
+  precedingSummary: ProjectSummary | undefined,
+): boolean {
   const lagMs = Math.abs(Date.parse(project.updatedAt) - Date.parse(summary.updatedAt));
-  // Further edits do not move the first row, so typing changes the index at most once a minute.
+  const keepsPosition = !precedingSummary || precedingSummary.updatedAt > project.updatedAt;
   return (
-    (lagMs === 0 || (isFirst && lagMs < EDIT_TIME_RESOLUTION_MS)) &&
+    (lagMs === 0 || (keepsPosition && lagMs < EDIT_TIME_RESOLUTION_MS)) &&
     summary.name === project.name &&
     summary.favourite === project.favourite &&
     summary.fileCount === project.files.length
@@ -144,8 +149,9 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
 
   function put(project: Project): void {
     const summaries = store.getState();
-    const current = find(project.id);
-    if (current && isSummaryCurrent(current, project, current === summaries[0])) {
+    const position = summaries.findIndex(({ id }) => id === project.id);
+    const current = summaries[position];
+    if (current && isSummaryCurrent(current, project, summaries[position - 1])) {
       return;
     }
     const summary = toSummary(project.id, project, project.files.length);

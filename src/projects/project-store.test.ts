@@ -65,6 +65,15 @@ test("continued typing neither changes the list nor rewrites the index", async (
   expect(keyValueStore.writtenKeys).not.toContain(storageKeys.projectIndex);
 });
 
+test("typing leaves the list unchanged below a project with an edit time in the future", async () => {
+  const { projects } = await launchProjects();
+  projects.create({ name: "Restored", updatedAt: "2099-01-01T00:00:00.000Z" });
+  const { id, files } = projects.create({ name: "Current" });
+  const summaries = projects.summaries.getState();
+  projects.editFile(id, files[0].id, "p");
+  expect(projects.summaries.getState()).toBe(summaries);
+});
+
 test("a second open that finishes later does not discard an edit", async () => {
   const { projects, created } = await launchWithProjects("A");
   const [{ id, files }] = created;

@@ -6,10 +6,14 @@ import type { Services } from "@/services/services";
 import { toPortableName, writeArchive, ZIP_MIME_TYPE } from "./archive/write-archive";
 import { getProjectStore } from "./project-store";
 
-/** Opens the system share sheet, and shows a toast if that fails. */
-export async function shareFile(services: Services, file: OutgoingFile): Promise<void> {
+/** Opens the system share sheet, and shows a toast if that or `createBytes` fails. */
+export async function shareFile(
+  services: Services,
+  file: Omit<OutgoingFile, "bytes">,
+  createBytes: () => Uint8Array,
+): Promise<void> {
   try {
-    await services.fileTransfer.shareFile(file);
+    await services.fileTransfer.shareFile({ ...file, bytes: createBytes() });
   } catch {
     showToast(`Couldn't share ${file.fileName}. Check that your phone has free space.`, "error");
   }
@@ -17,7 +21,7 @@ export async function shareFile(services: Services, file: OutgoingFile): Promise
 
 export function shareSourceFile(services: Services, file: ProgramFile): Promise<void> {
   const { fileName, content } = file;
-  return shareFile(services, { fileName, mimeType: "text/x-python", bytes: strToU8(content) });
+  return shareFile(services, { fileName, mimeType: "text/x-python" }, () => strToU8(content));
 }
 
 export async function shareProject(services: Services, projectId: string): Promise<void> {
@@ -26,9 +30,8 @@ export async function shareProject(services: Services, projectId: string): Promi
     showToast(project.message, "error");
     return;
   }
-  await shareFile(services, {
-    fileName: `${toPortableName(project.value.name)}.zip`,
-    mimeType: ZIP_MIME_TYPE,
-    bytes: writeArchive([project.value]),
-  });
+  const fileName = `${toPortableName(project.value.name)}.zip`;
+  await shareFile(services, { fileName, mimeType: ZIP_MIME_TYPE }, () =>
+    writeArchive([project.value]),
+  );
 }

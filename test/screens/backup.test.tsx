@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { strFromU8, unzipSync } from "fflate";
 import { backUpProjects } from "@/backup/back-up-projects";
 import { restoreBackup } from "@/backup/restore-backup";
@@ -7,6 +7,7 @@ import { getProjectStore } from "@/projects/project-store";
 import { storageKeys } from "@/storage/keys";
 import { createPickedFile } from "@test/fakes/file-transfer";
 import { createFakeServices } from "@test/fakes/services";
+import { pressButton } from "@test/press-button";
 import { getValue, omitIds, saveProjects, toFiles } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 
@@ -71,8 +72,7 @@ test("a restore adds a numbered copy, and never overwrites", async () => {
   const phone = await createPhone([{ name: "Game", files: toFiles({ "main.py": "newer" }) }]);
 
   await startRestore(phone, backup);
-  fireEvent.press(screen.getByRole("button", { name: "Add" }));
-  await advanceTime();
+  await pressButton("Add");
 
   expect(await readAllProjects(phone)).toMatchObject([
     { name: "Game", files: [{ content: "newer" }] },
@@ -107,8 +107,7 @@ test("a backup names an unreadable project and holds the others", async () => {
   void backUpProjects(phone);
   await advanceTime();
   expect(screen.getByText('"Game" couldn\'t be read.')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole("button", { name: "OK" }));
-  await advanceTime();
+  await pressButton("OK");
 
   expect(unzipSync(phone.fileTransfer.sharedFiles[0].bytes)).toHaveProperty(["Notes/main.py"]);
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { storageKeys } from "@/storage/keys";
 import { createPickedFile } from "@test/fakes/file-transfer";
 import { createFakeServices } from "@test/fakes/services";
+import { pressButton } from "@test/press-button";
 import { saveProjects, toFiles } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 
@@ -9,11 +10,6 @@ async function renderWorkspace(drafts = []) {
   const { keyValueStore, projectIds } = await saveProjects(drafts);
   const services = createFakeServices({ keyValueStore });
   return { app: await renderApp(services), services, projectIds };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 async function search(text) {
@@ -93,8 +89,9 @@ test("renaming to a taken name adds a number and says so", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/That name is taken/);
 });
 
-test("Duplicate lists the copy first", async () => {
-  await renderWorkspace([{ name: "Calc" }, { name: "Notes" }]);
+test("Duplicate lists the copy first, also when a chip would hide it", async () => {
+  await renderWorkspace([{ name: "Calc", favourite: true }, { name: "Notes" }]);
+  fireEvent.press(screen.getByRole("radio", { name: "Favourites" }));
 
   await pressButton("More options for Calc");
   await pressButton("Duplicate");

@@ -49,18 +49,20 @@ function checkSourceLimits(projectName: string, sources: IncomingFile[]): void {
 
 function decodeSource(file: IncomingFile): string {
   const bytes = file.getBytes();
-  const encodingError = new ImportError(
-    `${file.path} isn't saved as UTF-8 text. Open it in an editor, save it as UTF-8 and try again.`,
-  );
-  // UTF-16 without a BOM is often valid UTF-8, but Python source never contains a NUL.
-  if (bytes.includes(0)) {
-    throw encodingError;
-  }
+  const advice = "Open it in an editor, save it as UTF-8 and try again.";
+  let text: string;
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes).replace(/\r\n?/g, "\n");
+    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw encodingError;
+    throw new ImportError(`${file.path} isn't saved as UTF-8 text. ${advice}`);
   }
+  // UTF-16 without a BOM is often valid UTF-8, but Python source never contains a NUL.
+  if (text.includes("\0")) {
+    throw new ImportError(
+      `${file.path} isn't saved as UTF-8 text: it has null characters, which Python can't read. ${advice}`,
+    );
+  }
+  return text.replace(/\r\n?/g, "\n");
 }
 
 /** A file whose name is already valid keeps it, so that its `import` statements keep working. */
@@ -96,7 +98,16 @@ function chooseEntryFile(files: ProgramFile[]): ProgramFile | undefined {
   return mainFile ?? guardedFile ?? unimportedFiles[0];
 }
 
-function collectDataFiles(candidates: IncomingFile[], notes: string[]): ProgramDataFile[] {
+/** One path cannot be two files, or both a file and a directory. */
+function isPathConflict(left: string, right: string): boolean {
+  return `${left}/`.startsWith(`${right}/`) || `${right}/`.startsWith(`${left}/`);
+}
+
+function collectDataFiles(
+  candidates: IncomingFile[],
+  sourceFiles: ProgramFile[],
+  notes: string[],
+): ProgramDataFile[] {
   const dataFiles: ProgramDataFile[] = [];
   for (const file of candidates) {
     if (file.byteCount > MAX_DATA_FILE_BYTES) {
@@ -105,8 +116,10 @@ function collectDataFiles(candidates: IncomingFile[], notes: string[]): ProgramD
       notes.push(
         `${file.path} was left out, because a project can keep ${MAX_DATA_FILE_COUNT} data files.`,
       );
-    } else if (dataFiles.some(({ fileName }) => fileName === file.path)) {
-      notes.push(`A second file called ${file.path} was left out.`);
+    } else if (
+      [...sourceFiles, ...dataFiles].some(({ fileName }) => isPathConflict(fileName, file.path))
+    ) {
+      notes.push(`${file.path} was left out, because another file has that name.`);
     } else {
       dataFiles.push({ fileName: file.path, base64: fromByteArray(file.getBytes()) });
     }
@@ -139,8 +152,8 @@ export function buildDraft(
   if (sources.some(({ path }) => path.includes("/"))) {
     notes.push("A project has no folders, so an import that names a folder needs changing.");
   }
-  const otherFiles = incomingFiles.filter((file) => !sources.includes(file));
-  const dataFiles = collectDataFiles(otherFiles, notes);
+  const otherFiles = incomingFiles.filter((file) => !fileNames.has(file));
+  const dataFiles = collectDataFiles(otherFiles, files, notes);
   const entryFileName = chooseEntryFile(files)?.fileName;
   return { draft: { name, files, dataFiles, entryFileName }, notes };
 }

@@ -15,7 +15,7 @@ const manifestProjectSchema = z.object({
   directory: z.string(),
   details: projectDetailsSchema,
   entryFileName: z.string(),
-  files: z.array(z.object({ fileName: z.string(), cursorLine: z.number() })),
+  files: z.array(z.object({ fileName: z.string(), cursorLine: z.int().min(1).catch(1) })),
   dataFileNames: z.array(z.string()),
 });
 

@@ -147,6 +147,13 @@ describe("a zip", () => {
     ]);
   });
 
+  test("leaves out a data file whose path another file has taken", async () => {
+    const zip = createZip({ "main.py": "", "main.py/a.txt": "", log: "", "log/a.txt": "" });
+    const { dataFiles, notes } = await importFile("a.zip", zip);
+    expect(dataFiles).toMatchObject([{ fileName: "log" }]);
+    expect(notes).toHaveLength(2);
+  });
+
   function patchZip(patch, content = "print('hello')", level = 0) {
     const zip = createZip({ "main.py": content }, level);
     patch(zip, zip.lastIndexOf(DIRECTORY_SIGNATURE));
@@ -182,6 +189,34 @@ describe("a zip", () => {
     ["a corrupt manifest", () => createZip({ "pynook-archive.json": "{" }), "list of projects"],
   ])("with %s is refused, and the message names the cause", async (_kind, create, expectedText) => {
     expect(await getRefusal(createPickedFile("a.zip", create()))).toContain(expectedText);
+  });
+});
+
+test("an archive of manifest version 1 opens in every later release", async () => {
+  const details = {
+    name: "Quiz?",
+    origin: "blank",
+    originRef: null,
+    favourite: true,
+    createdAt: NOW,
+    updatedAt: NOW,
+  };
+  const project = {
+    directory: "Quiz_",
+    details,
+    entryFileName: "quiz.py",
+    files: [{ fileName: "quiz.py", cursorLine: 2 }],
+    dataFileNames: ["out.py"],
+  };
+  const zip = createZip({
+    "Quiz_/quiz.py": "a\nb",
+    "Quiz_/out.py": "a",
+    "pynook-archive.json": JSON.stringify({ version: 1, projects: [project] }),
+  });
+  expect(await importFile("Quiz_.zip", zip)).toMatchObject({
+    ...details,
+    files: [{ fileName: "quiz.py", content: "a\nb", cursorLine: 2 }],
+    dataFiles: [{ fileName: "out.py", base64: "YQ==" }],
   });
 });
 

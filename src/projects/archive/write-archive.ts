@@ -37,6 +37,6 @@ export function writeArchive(projects: Project[], progress?: unknown): Uint8Arra
     });
   }
   entries[MANIFEST_FILE_NAME] = strToU8(JSON.stringify(manifest, null, 2));
-  // The lowest level, because compression blocks the JavaScript thread.
-  return zipSync(entries, { level: 1 });
+  // Not compressed: on an engine without a JIT, deflate blocks the JavaScript thread for seconds.
+  return zipSync(entries, { level: 0 });
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import FileCode from "lucide-react-native/icons/file-code";
 import Import from "lucide-react-native/icons/import";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
@@ -19,17 +19,30 @@ import { ProjectList } from "./project-list";
 /** Below this width, at the default text size, the title and both actions do not fit. */
 const FULL_LABEL_MIN_WIDTH = 360;
 
+/** Counts the renders in which `value` was greater than in the previous render. */
+function useIncreaseCount(value: number): number {
+  const [state, setState] = useState({ value, increaseCount: 0 });
+  if (value !== state.value) {
+    setState({ value, increaseCount: state.increaseCount + Number(value > state.value) });
+  }
+  return state.increaseCount;
+}
+
 export function WorkspaceScreen(): ReactNode {
   const services = useServices();
   const summaries = useStore(getProjectStore(services).summaries);
   const { width, fontScale } = useWindowDimensions();
+  const [isImporting, setIsImporting] = useState(false);
+  // An added project resets the search, the chip and the scroll position, which could hide it.
+  const listKey = useIncreaseCount(summaries.length);
 
   function createProject(): void {
     void promptNewProject(services);
   }
 
   function importFiles(): void {
-    void importProjects(services);
+    setIsImporting(true);
+    void importProjects(services).finally(() => setIsImporting(false));
   }
 
   if (summaries.length === 0) {
@@ -43,7 +56,13 @@ export function WorkspaceScreen(): ReactNode {
         >
           <Button label="New project" variant="primary" icon={Plus} onPress={createProject} />
           <Button label="Browse templates" onPress={() => router.navigate("/templates")} />
-          <Button label="Import .py or .zip" variant="ghost" icon={Import} onPress={importFiles} />
+          <Button
+            label="Import .py or .zip"
+            variant="ghost"
+            isBusy={isImporting}
+            icon={Import}
+            onPress={importFiles}
+          />
         </EmptyState>
       </Screen>
     );
@@ -52,7 +71,12 @@ export function WorkspaceScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Workspace">
-        <IconButton icon={Import} label="Import .py or .zip" onPress={importFiles} />
+        <IconButton
+          isDisabled={isImporting}
+          icon={Import}
+          label="Import .py or .zip"
+          onPress={importFiles}
+        />
         <Button
           label={width / fontScale < FULL_LABEL_MIN_WIDTH ? "New" : "New project"}
           accessibilityLabel="New project"
@@ -62,7 +86,7 @@ export function WorkspaceScreen(): ReactNode {
           onPress={createProject}
         />
       </TabHeader>
-      <ProjectList summaries={summaries} />
+      <ProjectList key={listKey} summaries={summaries} />
     </Screen>
   );
 }
