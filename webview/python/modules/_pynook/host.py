@@ -1,24 +1,32 @@
-"""Calls from Python to the worker that hosts the interpreter."""
+"""Commands from Python to the worker that hosts the interpreter."""
 
-import json
-import os
+from posix import write as write_descriptor
 from typing import NoReturn
 
-DEVICE_PATH = "/dev/pynook"
+# The worker opens this descriptor. Each write is one command: a name, a space and an argument.
+COMMAND_DESCRIPTOR = 3
+
+
+def _send_command(name: str, argument: str = "") -> None:
+    write_descriptor(COMMAND_DESCRIPTOR, f"{name} {argument}".encode(errors="replace"))
 
 
 def write(stream: str, text: str) -> None:
-    """Send `text` on `stream`, in program order with every other stream."""
-    _send({"type": "write", "stream": stream, "text": text})
+    """Send whole JSON lines on the stream "drawing" or "trace", in order with stdout."""
+    _send_command(stream, text)
+
+
+def sleep(seconds: float) -> None:
+    """Block without using the CPU or counting toward the CPU timeout."""
+    _send_command("sleep", repr(seconds))
+
+
+def hide_next_input() -> None:
+    """Mark the next input request as secret."""
+    _send_command("secret")
 
 
 def end_run() -> NoReturn:
     """End the run as finished, without running `except` or `finally` blocks."""
-    _send({"type": "end"})
-    raise AssertionError("the worker returned from an end request")
-
-
-def _send(request: dict[str, object]) -> None:
-    descriptor = os.open(DEVICE_PATH, os.O_WRONLY)
-    os.write(descriptor, json.dumps(request).encode())
-    os.close(descriptor)
+    _send_command("end")
+    raise AssertionError("the worker returned from the end command")

@@ -1,0 +1,1 @@
+"""Changes to standard modules, each applied when its module is first imported."""
