@@ -1,7 +1,6 @@
 """Writes one JSON line for each step, holding only what differs from the steps before it.
 
-A line is `[kind, depth, stack, changes, new_values, new_frames, detail]`; src/stepper/trace-line.ts
-describes each field.
+src/stepper/trace-line.ts describes the format.
 """
 
 import json
@@ -53,16 +52,18 @@ class StepWriter:
 
     def forget_frame(self, frame: FrameType) -> None:
         """Drops the record of an earlier call whose frame had the same address as `frame`."""
-        self._records.pop(id(frame), None)
+        self._records.pop(id(frame.f_globals if _is_module(frame) else frame), None)
 
     def get_record(self, frame: FrameType) -> FrameRecord:
-        record = self._records.get(id(frame))
+        # A module's record is found by its globals, which its functions use after it has returned.
+        owner = frame.f_globals if _is_module(frame) else frame
+        record = self._records.get(id(owner))
         if record is None:
             code = frame.f_code
             file_name = code.co_filename.removeprefix(self._project_prefix)
             record = FrameRecord(self._frame_count)
             self._unsent_frames.append((_get_frame_kind(frame), code.co_name, file_name))
-            self._records[id(frame)] = record
+            self._records[id(owner)] = record
             self._frame_count += 1
         return record
 
@@ -70,20 +71,30 @@ class StepWriter:
         self, kind: str, depth: int, stack: list[StackEntry], detail: int | str | None = None
     ) -> None:
         """Writes a step. `stack` holds frames and their line numbers, innermost first."""
-        locations = [(self._record_variables(frame), line) for frame, line in stack]
+        locations: list[tuple[int, int]] = []
+        for frame, line_number in stack:
+            record = self.get_record(frame)
+            self._queue_changes(record, _read_variables(frame))
+            locations.append((record.frame_id, line_number))
+        namespace = stack[0][0].f_globals
+        module = self._records.get(id(namespace))
+        if module is not None and all(frame_id != module.frame_id for frame_id, _ in locations):
+            self._queue_changes(
+                module, _select_variables(dict.items(namespace), has_definitions=False)
+            )
+
+        module_id = None if module is None else module.frame_id
         unsent = (self._unsent_changes, self.values.unsent_entries, self._unsent_frames)
-        line = _encode_json((kind, depth, locations, *unsent, detail)) + "\n"
+        line = _encode_json((kind, depth, locations, module_id, *unsent, detail)) + "\n"
         host.write("trace", line)
         for items in unsent:
             items.clear()
         self._step_count += 1
         self._trace_length += len(line)
 
-    def _record_variables(self, frame: FrameType) -> int:
-        """Queues the changes to the variables of `frame`, and returns its frame id."""
-        record = self.get_record(frame)
+    def _queue_changes(self, record: FrameRecord, variables: list[tuple[str, Any]]) -> None:
         describe_value = self.values.describe_value
-        value_ids = {name: describe_value(value) for name, value in _read_variables(frame)}
+        value_ids = {name: describe_value(value) for name, value in variables}
         if value_ids != record.value_ids:
             self._unsent_changes += [
                 (record.frame_id, name, value_ids.get(name))
@@ -91,13 +102,16 @@ class StepWriter:
                 if value_ids.get(name) != record.value_ids.get(name)
             ]
             record.value_ids = value_ids
-        return record.frame_id
+
+
+def _is_module(frame: FrameType) -> bool:
+    return frame.f_code.co_name == "<module>"
 
 
 def _get_frame_kind(frame: FrameType) -> str:
     if frame.f_code.co_flags & CO_OPTIMIZED:
         return "function"
-    return "module" if frame.f_code.co_name == "<module>" else "class"
+    return "module" if _is_module(frame) else "class"
 
 
 def _read_variables(frame: FrameType) -> list[tuple[str, Any]]:
@@ -113,12 +127,18 @@ def _read_variables(frame: FrameType) -> list[tuple[str, Any]]:
         items = (frame.f_globals | dict(namespace)).items()
     else:
         items = ()  # A metaclass supplied this namespace, so reading it would execute user code.
+    return _select_variables(items, has_definitions=kind == "function")
+
+
+def _select_variables(
+    items: Iterable[tuple[Any, Any]], has_definitions: bool
+) -> list[tuple[str, Any]]:
     variables = [
         (name, value)
         for name, value in items
         if type(name) is str
         and not name.startswith(("__", "."))
-        and (kind == "function" or not _is_definition(name, value))
+        and (has_definitions or not _is_definition(name, value))
     ]
     return variables[-MAX_VARIABLE_COUNT:]
 

@@ -1,0 +1,128 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { DividedCard } from "@/components/ui/card";
+import { CodeText } from "@/components/ui/code-text";
+import { Icon } from "@/components/ui/icon";
+import { SectionLabel } from "@/components/ui/section-label";
+import { Text } from "@/components/ui/text";
+import { sizes, spacing } from "@/styles/tokens";
+import { formatNumber } from "./describe-step";
+import { formatValue } from "./trace-value";
+import { describeRow, isExpandable, type ValueRow, type VariableRow } from "./variable-rows";
+
+/** A longer previous value would push the new one out of sight. */
+const MAX_PREVIOUS_TEXT_LENGTH = 16;
+
+interface VariableTableProps {
+  title: string;
+  rows: VariableRow[];
+  onToggle: (path: string) => void;
+}
+
+export function VariableTable({ title, rows, onToggle }: VariableTableProps): ReactNode {
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <DividedCard>
+        {rows.length === 0 && (
+          <View style={styles.row}>
+            <Text variant="meta" tone="muted">
+              No variables yet
+            </Text>
+          </View>
+        )}
+        {rows.map((row) => (
+          <RowView key={row.path} row={row} onToggle={onToggle} />
+        ))}
+      </DividedCard>
+    </>
+  );
+}
+
+interface RowViewProps extends Pick<VariableTableProps, "onToggle"> {
+  row: VariableRow;
+}
+
+function RowView({ row, onToggle }: RowViewProps): ReactNode {
+  const indent = { paddingLeft: spacing[12] * (row.depth + 1) };
+  const isNested = row.depth > 0;
+  if (row.kind === "omitted") {
+    return (
+      <View style={[styles.row, styles.nested, indent]}>
+        <Text variant="meta" tone="muted">
+          and {formatNumber(row.count)} more
+        </Text>
+      </View>
+    );
+  }
+  if (!isExpandable(row.value)) {
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={describeRow(row)}
+        style={[styles.row, isNested && styles.nested, indent]}
+      >
+        <RowCells row={row} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeRow(row)}
+      aria-expanded={row.isExpanded}
+      onPress={() => onToggle(row.path)}
+      style={({ pressed }) => [
+        styles.row,
+        isNested && styles.nested,
+        indent,
+        pressed && styles.pressed,
+      ]}
+    >
+      <RowCells row={row} />
+      <Icon icon={row.isExpanded ? ChevronDown : ChevronRight} size={sizes.smallIcon} />
+    </Pressable>
+  );
+}
+
+function RowCells({ row: { label, value, change, depth } }: { row: ValueRow }): ReactNode {
+  const previousText = change.kind === "changed" ? formatValue(change.previousValue) : "";
+  const isPreviousShown = previousText !== "" && previousText.length <= MAX_PREVIOUS_TEXT_LENGTH;
+  const isMarked = change.kind !== "unchanged";
+  return (
+    <>
+      <CodeText tone={depth > 0 ? "muted" : "default"} style={styles.label(depth)}>
+        {label}
+      </CodeText>
+      <CodeText tone={isMarked ? "accent" : "default"} style={styles.value}>
+        {isMarked && (
+          <CodeText tone="muted">{isPreviousShown ? `${previousText} → ` : "→ "}</CodeText>
+        )}
+        {formatValue(value)}
+      </CodeText>
+      <Text variant="meta" tone="muted" numberOfLines={1} style={styles.typeName}>
+        {value.typeName}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create(({ colors }) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing[8],
+    paddingHorizontal: spacing[12],
+    paddingVertical: spacing[8],
+  },
+  nested: { backgroundColor: colors.page },
+  pressed: { backgroundColor: colors.pressed },
+  label: (depth: number) => ({ minWidth: Math.max(0, 76 - spacing[12] * depth), maxWidth: "40%" }),
+  value: { flex: 1 },
+  typeName: { maxWidth: "25%" },
+}));
