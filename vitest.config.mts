@@ -15,6 +15,7 @@ export default defineConfig({
   },
   test: {
     include: ["{src,webview,scripts,dev,test}/**/*.test.ts"],
+    exclude: ["test/native/**"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
