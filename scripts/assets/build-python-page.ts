@@ -7,7 +7,7 @@ import { PYTHON_PAGE_PATH } from "../python/python-page";
 import { bundleScript, renderHtmlPage } from "./html-page";
 
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:";
+  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:; style-src 'unsafe-inline'";
 
 function embedFile(elementId: string, bytes: Uint8Array): string {
   const base64 = Buffer.from(bytes).toString("base64");

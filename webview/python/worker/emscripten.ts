@@ -106,6 +106,7 @@ export interface WasmImports extends WebAssembly.ModuleImports {
 export interface ModuleSettings extends Partial<EmscriptenModule> {
   API: object;
   noInitialRun: boolean;
+  preRun: (() => void)[];
   thisProgram: string;
   print: (text: string) => void;
   printErr: (text: string) => void;

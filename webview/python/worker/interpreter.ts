@@ -51,6 +51,7 @@ export class Interpreter {
     const module = await createPyodideModule({
       API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
       noInitialRun: true,
+      preRun: [],
       thisProgram: "/bin/python",
       print() {},
       printErr() {},
