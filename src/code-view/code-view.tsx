@@ -1,10 +1,8 @@
 import { useMemo, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { CodeText } from "@/components/ui/code-text";
-import { fontSizes } from "@/styles/tokens";
+import { CodeLine } from "./code-line";
 import { highlightPython } from "./highlight-python";
-import { HighlightedLine } from "./highlighted-line";
 
 interface CodeViewProps {
   code: string;
@@ -19,43 +17,28 @@ export function CodeView({
   code,
   hasLineNumbers = false,
   currentLine,
-  fontSize = fontSizes.code,
+  fontSize,
 }: CodeViewProps): ReactNode {
   const lines = useMemo(() => highlightPython(code.replace(/\n$/, "")), [code]);
-  const digitCount = String(lines.length).length;
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>
       <View style={styles.lines}>
-        {lines.map((tokens, index) => {
-          const isCurrent = index + 1 === currentLine;
-          return (
-            <View key={index} style={[styles.row, isCurrent && styles.currentRow]}>
-              {hasLineNumbers && (
-                <View style={styles.gutter}>
-                  <CodeText fontSize={fontSize} style={!isCurrent && styles.lineNumber}>
-                    {String(index + 1).padStart(digitCount)}
-                  </CodeText>
-                </View>
-              )}
-              <HighlightedLine tokens={tokens} fontSize={fontSize} />
-            </View>
-          );
-        })}
+        {lines.map((tokens, index) => (
+          <CodeLine
+            key={index}
+            tokens={tokens}
+            lineNumber={hasLineNumbers ? index + 1 : undefined}
+            digitCount={String(lines.length).length}
+            isCurrent={index + 1 === currentLine}
+            fontSize={fontSize}
+          />
+        ))}
       </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   content: { flexGrow: 1 },
-  lines: { flexGrow: 1, paddingVertical: theme.spacing[12] },
-  row: { flexDirection: "row", paddingHorizontal: theme.spacing[16] },
-  currentRow: { backgroundColor: theme.colors.currentLine },
-  gutter: {
-    paddingRight: theme.spacing[8],
-    marginRight: theme.spacing[8],
-    borderRightWidth: 1,
-    borderRightColor: theme.colors.border,
-  },
-  lineNumber: { color: theme.colors.lineNumber },
+  lines: { flexGrow: 1, paddingVertical: spacing[12] },
 }));

@@ -11,6 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { themedInputProps, verbatimInputProps } from "@/components/ui/text-input-props";
+import { revertSmartPunctuation } from "@/console/smart-punctuation";
 import { codeFontStyle } from "@/styles/code-text-style";
 import { colors } from "@/styles/tokens";
 import type { SearchCommand, SearchMatches } from "./editor-messages";
@@ -68,7 +69,7 @@ export function FindBar({ session, onFocusChange, onClose }: FindBarProps): Reac
             autoFocus
             enterKeyHint="search"
             value={text}
-            onChangeText={setText}
+            onChangeText={(nextText) => setText(revertSmartPunctuation(text, nextText))}
             onSubmitEditing={() => runCommand("findNext")}
             style={[styles.input, codeFontStyle]}
           />
@@ -98,7 +99,9 @@ export function FindBar({ session, onFocusChange, onClose }: FindBarProps): Reac
             placeholder="Replace"
             enterKeyHint="done"
             value={replacement}
-            onChangeText={setReplacement}
+            onChangeText={(nextText) =>
+              setReplacement(revertSmartPunctuation(replacement, nextText))
+            }
             onSubmitEditing={() => runCommand("replaceNext")}
             style={[styles.input, codeFontStyle]}
           />

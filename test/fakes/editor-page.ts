@@ -7,6 +7,8 @@ import {
 } from "@/editor/editor-messages";
 import type { WebViewHostProps } from "@/web-view/web-view-host";
 
+type HostListeners = Pick<WebViewHostProps, "onMessage" | "onLoadError" | "onTerminate">;
+
 interface FakeDocument {
   id: string;
   revision: number;
@@ -22,11 +24,10 @@ interface FakeDocument {
 export function createFakeEditorPage() {
   const receivedMessages: AppMessage[] = [];
   const documents = new Map<string, FakeDocument>();
-  let listeners: Omit<WebViewHostProps, "ref"> | undefined;
+  let listeners: HostListeners | undefined;
   let shownDocument: FakeDocument | undefined;
   let settings: EditorSettings | undefined;
   let latencyMs = 0;
-  let isStarting = true;
 
   function sendMessage(message: PageMessage) {
     const recipient = listeners;
@@ -85,25 +86,23 @@ export function createFakeEditorPage() {
   }
 
   /** Starts a page load and returns the function that ends it. */
-  function load(hostListeners: Omit<WebViewHostProps, "ref">) {
+  function load(hostListeners: HostListeners) {
     const loadListeners = { ...hostListeners };
     listeners = loadListeners;
     documents.clear();
     shownDocument = undefined;
-    if (isStarting) {
-      sendMessage({ type: "ready" });
-    }
+    sendMessage({ type: "ready" });
     return () => {
       // An unmounted WebView delivers nothing that is still in transit.
       loadListeners.onMessage = () => {};
     };
   }
 
-  function WebViewHost({ ref, page, mode, onMessage, onLoadError, onTerminate }: WebViewHostProps) {
+  function WebViewHost({ ref, onMessage, onLoadError, onTerminate }: WebViewHostProps) {
     useImperativeHandle(ref, () => ({ postMessage: receiveMessage, requestFocus() {} }), []);
     useEffect(
-      () => load({ page, mode, onMessage, onLoadError, onTerminate }),
-      [page, mode, onMessage, onLoadError, onTerminate],
+      () => load({ onMessage, onLoadError, onTerminate }),
+      [onMessage, onLoadError, onTerminate],
     );
     return null;
   }
@@ -124,10 +123,6 @@ export function createFakeEditorPage() {
     /** Delays each later message to the app. */
     setLatency(durationMs: number) {
       latencyMs = durationMs;
-    },
-    /** While false, a page that loads never becomes ready. */
-    setIsStarting(value: boolean) {
-      isStarting = value;
     },
     terminate: () => listeners?.onTerminate(),
     failToLoad: () => listeners?.onLoadError(),
