@@ -4,9 +4,9 @@ export const MAX_FILE_COUNT = 20;
 export const MAX_FILE_BYTES = 200 * 1024;
 export const MAX_DATA_FILE_COUNT = 20;
 export const MAX_DATA_FILE_BYTES = 1024 * 1024;
-export const FILE_NAME_PATTERN = /^[A-Za-z_][A-Za-z0-9_]*\.py$/;
+const FILE_NAME_PATTERN = /^[A-Za-z_][A-Za-z0-9_]*\.py$/;
 /** Leaves room under the 255-byte limit of file systems, which a shared file must meet. */
-export const MAX_FILE_NAME_LENGTH = 100;
+const MAX_FILE_NAME_LENGTH = 100;
 export const FILE_TOO_LARGE_MESSAGE =
   "A file can hold up to 200 KB, so that change wasn't made. Move some code into another file.";
 

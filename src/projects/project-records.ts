@@ -119,6 +119,7 @@ export async function writeProject(
   await storage.write(getProjectKey(project.id), projectRecordSchema.parse(project));
   for (const key of savedContents.keys()) {
     if (!contents.has(key)) {
+      await storage.preserveUnreadable(key);
       await storage.remove(key);
       savedContents.delete(key);
     }

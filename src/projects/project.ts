@@ -13,7 +13,6 @@ export const projectDetailsSchema = z.object({
 });
 
 export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
-export type ProjectOrigin = ProjectDetails["origin"];
 
 export interface SourceFile extends ProgramFile {
   id: string;

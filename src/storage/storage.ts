@@ -19,7 +19,9 @@ export interface Storage extends WriteQueue {
   read<Value>(key: string, schema: z.ZodType<Value>): Promise<ReadResult<Value>>;
   /** Returns one result for each key, in order. One unreadable key does not affect the others. */
   readMany<Value>(keys: string[], schema: z.ZodType<Value>): Promise<ReadResult<Value>[]>;
-  /** Call from a scheduled task. First copies a value that could not be read to a recovery key. */
+  /** Copies the value of `key` to a recovery key if its last read failed or was invalid. */
+  preserveUnreadable(key: string): Promise<void>;
+  /** Call from a scheduled task. It calls `preserveUnreadable` first, and `remove` does not. */
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
   listKeys(): Promise<readonly string[]>;
@@ -98,7 +100,7 @@ export function createStorage({ keyValueStore, createId, onProblem }: StorageOpt
     return results;
   }
 
-  async function write(key: string, value: unknown): Promise<void> {
+  async function preserveUnreadable(key: string): Promise<void> {
     if (unreadableKeys.has(key)) {
       const unreadJson = await keyValueStore.getItem(key);
       if (unreadJson !== null) {
@@ -106,6 +108,10 @@ export function createStorage({ keyValueStore, createId, onProblem }: StorageOpt
       }
       unreadableKeys.delete(key);
     }
+  }
+
+  async function write(key: string, value: unknown): Promise<void> {
+    await preserveUnreadable(key);
     await keyValueStore.setItem(key, JSON.stringify(value));
   }
 
@@ -113,6 +119,7 @@ export function createStorage({ keyValueStore, createId, onProblem }: StorageOpt
     ...createWriteQueue(() => onProblem(WRITE_PROBLEM_MESSAGE)),
     read,
     readMany,
+    preserveUnreadable,
     write,
     remove: (key) => keyValueStore.removeItem(key),
     listKeys: () => keyValueStore.getAllKeys(),

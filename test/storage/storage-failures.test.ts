@@ -142,6 +142,16 @@ describe("damaged data", () => {
     await app.storage.flush();
     expect(listRecoveryCopies(keyValueStore)).toEqual(['"old ma']);
   });
+
+  test("a corrupt data file is copied before a run replaces it", async () => {
+    const { keyValueStore, target } = await saveTwoProjects();
+    keyValueStore.items.set(getContentKey(target.id, "data", target.dataFiles[0].id), '"MQ');
+    const app = await launchProjects(keyValueStore);
+    await app.projects.open(target.id);
+    app.projects.replaceDataFiles(target.id, [{ fileName: "score.txt", base64: "Mg==" }]);
+    await app.storage.flush();
+    expect(listRecoveryCopies(keyValueStore)).toEqual(['"MQ']);
+  });
 });
 
 describe("a failed read", () => {
