@@ -2,6 +2,7 @@ import Copy from "lucide-react-native/icons/copy";
 import Database from "lucide-react-native/icons/database";
 import FileArchive from "lucide-react-native/icons/file-archive";
 import FilePlus from "lucide-react-native/icons/file-plus";
+import Footprints from "lucide-react-native/icons/footprints";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import Search from "lucide-react-native/icons/search";
@@ -12,10 +13,11 @@ import Trash from "lucide-react-native/icons/trash";
 import { openMenu, type MenuItem } from "@/components/ui/open-menu";
 import { openConsole } from "@/console/run-project";
 import { getPreferences } from "@/preferences/preferences-store";
-import type { Project, SourceFile } from "@/projects/project";
+import { getEntryFile, type Project, type SourceFile } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
 import { shareProject, shareSourceFile } from "@/projects/share-project";
 import type { Services } from "@/services/services";
+import { openStepThrough } from "@/stepper/open-step-through";
 import { openDataFiles } from "./data-file-sheets";
 import { confirmDeleteFile, copyFile, makeEntryFile, promptRenameFile } from "./file-actions";
 
@@ -67,12 +69,18 @@ interface EditorMenuActions {
 
 export function openEditorMenu(context: MenuContext, actions: EditorMenuActions): void {
   const { services, project } = context;
-  const { name, dataFiles } = project;
+  const { name, files, dataFiles } = project;
+  const entry = getEntryFile(project).fileName;
   const preferences = getPreferences(services);
   const { wrapsLines } = preferences.store.getState();
   openMenu({
     title: name,
     items: [
+      {
+        label: "Step through",
+        icon: Footprints,
+        onPress: () => void openStepThrough(services, { title: name, files, entry, dataFiles }),
+      },
       { label: "Console", icon: SquareTerminal, onPress: () => openConsole(project.id) },
       { label: "Find and replace", icon: Search, onPress: actions.onFind },
       {

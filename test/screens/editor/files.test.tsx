@@ -106,6 +106,15 @@ test.each([
   expect(services.fileTransfer.sharedFiles).toMatchObject([{ fileName }]);
 });
 
+test("Step through traces the project from its entry file", async () => {
+  const { services } = await openEditor();
+  await pressTab("money.py");
+
+  await chooseEditorMenuItem("Step through");
+
+  expect(services.runner.runs).toMatchObject([{ entry: "main.py", options: { isTraced: true } }]);
+});
+
 describe("data files", () => {
   const dataFiles = [{ fileName: "notes.txt", base64: btoa("Buy milk") }];
 
