@@ -96,6 +96,7 @@ const styles = StyleSheet.create(({ radii, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: 0,
     paddingLeft: spacing[12],
+    outlineStyle: "solid",
     outlineWidth: 0,
     color: colors.accent,
   },

@@ -4,8 +4,13 @@ const SUBSTITUTIONS = [
   { inserted: "”", removed: "", typed: '"' },
   { inserted: "‘", removed: "", typed: "'" },
   { inserted: "’", removed: "", typed: "'" },
+  { inserted: "„", removed: "", typed: '"' },
+  { inserted: "‚", removed: "", typed: "'" },
+  { inserted: "\u00a0", removed: "", typed: " " },
   { inserted: "—", removed: "-", typed: "--" },
   { inserted: ". ", removed: " ", typed: "  " },
+  // Some keyboards delete the first space in an edit of its own.
+  { inserted: ". ", removed: "", typed: "  " },
 ];
 
 /**

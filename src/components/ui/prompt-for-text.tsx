@@ -42,12 +42,13 @@ const INPUT_STYLE = {
   paddingHorizontal: spacing[12],
   borderRadius: radii.card,
   borderWidth: 1,
+  outlineStyle: "solid",
   outlineWidth: 0,
   backgroundColor: colors.input,
   color: colors.text,
   fontFamily: fonts.regular,
   fontSize: fontSizes.prose,
-};
+} as const;
 
 interface TextFormProps {
   prompt: TextPrompt;

@@ -52,6 +52,7 @@ const styles = StyleSheet.create(({ colors, fonts, fontSizes, radii, sizes, spac
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: 0,
+    outlineStyle: "solid",
     outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,
