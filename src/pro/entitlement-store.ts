@@ -13,6 +13,8 @@ const entitlementSchema = z.object({
   lastVerifiedAt: z.string().nullable(),
 });
 
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
 /** The store's last successful answer, cached so that Pro works offline. */
 export const getEntitlement = memoizeByServices((services) =>
   createStoredValue({

@@ -1,0 +1,3 @@
+import { PaywallScreen } from "@/pro/paywall-screen";
+
+export default PaywallScreen;
