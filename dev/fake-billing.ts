@@ -48,7 +48,9 @@ export function createFakeBilling(keyValueStore: KeyValueStore): FakeBilling {
     await new Promise((resolve) => setTimeout(resolve, config.delayMs));
     // `onLine` is undefined on a phone.
     const result = navigator.onLine === false ? "offline" : config[method];
-    return result === "success" ? { ok: true, value: getValue(config) } : { ok: false, error: result };
+    return result === "success"
+      ? { ok: true, value: getValue(config) }
+      : { ok: false, error: result };
   }
 
   return {

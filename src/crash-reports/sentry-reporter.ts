@@ -12,7 +12,11 @@ interface SentryReporterOptions {
   loadSdk: () => Promise<SentrySdk>;
 }
 
-export function createSentryReporter({ dsn, build, loadSdk }: SentryReporterOptions): CrashReporter {
+export function createSentryReporter({
+  dsn,
+  build,
+  loadSdk,
+}: SentryReporterOptions): CrashReporter {
   // A new object for each period of consent, so that work begun in an earlier period is dropped.
   let consent: object | null = null;
   let activeSdk: SentrySdk | null = null;

@@ -14,7 +14,10 @@ export const PURCHASE_MESSAGES: Record<PurchaseAction, Record<PurchaseOutcome, T
     },
     cancelled: { message: "Purchase cancelled. You haven't been charged.", tone: "info" },
     offline: OFFLINE,
-    refused: { message: "The store couldn't complete the purchase. Try again later.", tone: "error" },
+    refused: {
+      message: "The store couldn't complete the purchase. Try again later.",
+      tone: "error",
+    },
   },
   restore: {
     owned: { message: "Pro is restored.", tone: "success" },

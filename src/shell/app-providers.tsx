@@ -5,6 +5,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { SheetHost } from "@/components/ui/sheet-host";
 import { ToastHost } from "@/components/ui/toast-host";
+import { ErrorBoundary } from "@/crash-reports/error-boundary";
+import { useCrashConsent } from "@/crash-reports/use-crash-consent";
 import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/services-context";
 import { colors } from "@/styles/tokens";
@@ -17,6 +19,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  useCrashConsent(services);
   const isLaunched = useLaunch(services);
   useFlushOnBackground(services);
 
@@ -29,7 +32,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
             {isLaunched && (
               <>
                 <services.RunnerHost />
-                <SheetHost>{children}</SheetHost>
+                <ErrorBoundary services={services}>
+                  <SheetHost>{children}</SheetHost>
+                </ErrorBoundary>
                 <ToastHost />
               </>
             )}

@@ -1,11 +1,3 @@
-import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { SettingsScreen } from "@/settings/settings-screen";
 
-export default function SettingsRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Settings" />
-    </Screen>
-  );
-}
+export default SettingsScreen;
