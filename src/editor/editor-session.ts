@@ -189,7 +189,12 @@ export function createEditorSession(options: EditorSessionOptions): EditorSessio
     handleLoadError,
     // Reloading a page that terminates before it is ready could repeat without end.
     handleTermination: () => (isReady() ? reloadPage() : handleLoadError()),
-    receiveMessage: (json) => handleMessage(pageMessageSchema.parse(JSON.parse(json))),
+    receiveMessage(json) {
+      const message = pageMessageSchema.safeParse(JSON.parse(json));
+      if (message.success) {
+        handleMessage(message.data);
+      }
+    },
     setHost(nextHost) {
       host = nextHost;
     },

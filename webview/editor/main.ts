@@ -47,5 +47,11 @@ window.addEventListener("resize", () => {
   }
 });
 
-listenToApp((message) => handleMessage(appMessageSchema.parse(message)));
+// Anything can post to a window, so a message that is not the app's is ignored.
+listenToApp((json) => {
+  const message = appMessageSchema.safeParse(json);
+  if (message.success) {
+    handleMessage(message.data);
+  }
+});
 sendMessage({ type: "ready" });
