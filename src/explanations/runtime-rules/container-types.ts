@@ -1,0 +1,263 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import { findBinding, findReads } from "@/explanations/source/bindings";
+import { replaceRange } from "@/explanations/source/source-file";
+import type { TextEdit } from "@/explanations/source/source-file";
+import {
+  asCall,
+  asOperation,
+  asSubscript,
+  getDescendants,
+  getSibling,
+  splitAtCommas,
+  wrapInCall,
+  wrapNodes,
+} from "@/explanations/source/syntax-tree";
+import type { CodeNode, Subscript } from "@/explanations/source/syntax-tree";
+import { describeType, quoteCode } from "@/explanations/wording";
+import {
+  describeLine,
+  describeValue,
+  findOrigin,
+  getGroups,
+  getType,
+  getValue,
+  isNumberType,
+} from "./runtime-failure";
+import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
+import { diagnoseTextAsNumber, isNumericText } from "./text-to-number";
+import { diagnoseNotIterable, diagnoseUnpackedSingleValue } from "./iteration";
+
+/** Makes `node` a whole number: `//` where it comes from a division, and `int()` otherwise. */
+export function convertToInteger(
+  failure: RuntimeFailure,
+  node: CodeNode,
+  requirement: string,
+): Diagnosis {
+  const origin = findOrigin(failure, node);
+  const division = getDescendants(origin)
+    .map(asOperation)
+    .find((operation) => operation?.operator === "/");
+  const conversion = asCall(origin);
+  const subject = `${requirement}, but ${describeValue(failure, node, "float")}.`;
+  if (
+    division &&
+    !conversion &&
+    ![division.left, division.right].some((side) => getType(failure, side) === "float")
+  ) {
+    const text = `${subject} ‹/› on ${describeLine(failure, division.node)} always gives a decimal number (a ‹float›). Use ‹//› to get a whole one.`;
+    return {
+      cause: "division-gives-decimal",
+      text,
+      edits: [replaceRange(division.operatorNode, "//")],
+    };
+  }
+  const isWhole = getValue(failure, node)?.preview.endsWith(".0") ?? true;
+  const edits =
+    conversion?.name === "float"
+      ? [replaceRange(conversion.callee, "int")]
+      : wrapInCall(node, "int");
+  return {
+    cause: "decimal-as-integer",
+    text: `${subject} Use a whole number, or convert it with ‹int()›.`,
+    edits: isWhole ? edits : undefined,
+  };
+}
+
+/** Handles `for item in items: items[item]`, where the loop variable is used as an index. */
+export function diagnoseItemAsIndex({ container, index }: Subscript): Diagnosis | undefined {
+  const binding = index.kind === "VariableName" ? findBinding(index) : undefined;
+  if (binding?.kind !== "loop" || binding.value?.text !== container.text) {
+    return undefined;
+  }
+  const uses = findReads(binding.statement, index.text);
+  const lookups = uses.flatMap((use) =>
+    asSubscript(use.parent?.parent)?.container.text === container.text && use.parent?.parent
+      ? [use.parent.parent]
+      : [],
+  );
+  const isOnlyRead =
+    lookups.length === uses.length &&
+    lookups.every((lookup) => !/^(AssignOp|UpdateOp)$/.test(getSibling(lookup, 1)?.kind ?? ""));
+  return {
+    cause: "item-as-index",
+    text: `In ‹for ${index.text} in ${container.text}›, ‹${index.text}› is already the item itself, not its position. Use ‹${index.text}› directly, or loop over ‹range(len(${container.text}))› to get positions.`,
+    edits: isOnlyRead
+      ? lookups.map((lookup) => replaceRange(lookup, index.text))
+      : wrapNodes(binding.value, "range(len(", "))"),
+  };
+}
+
+function diagnoseIndexType(failure: RuntimeFailure): Diagnosis | undefined {
+  const subscript = asSubscript(failure.node);
+  if (!subscript || !failure.message.includes("indices must be integers")) {
+    return undefined;
+  }
+  const { container, index, brackets } = subscript;
+  const [indexType] = getGroups(failure, /, not '?(\w+)/);
+  const [first, second, ...rest] = splitAtCommas(brackets).map(([node]) => node?.text);
+  const decimalBound =
+    index.kind === "Slice"
+      ? index.children.find((bound) => getType(failure, bound) === "float")
+      : undefined;
+  if (indexType === "float" || decimalBound) {
+    return convertToInteger(failure, decimalBound ?? index, "A position has to be a whole number");
+  }
+  if (second !== undefined && rest.length === 0) {
+    const isGrid = getValue(failure, container)?.itemTypes?.includes("list");
+    const replacement = isGrid ? `[${first}][${second}]` : `[${first}:${second}]`;
+    const text = `A comma doesn't work between these square brackets. ${isGrid ? "For a list of lists, use one pair for each level" : "For a slice, use a colon"}: ${quoteCode(container.text + replacement)}.`;
+    return { cause: "comma-in-index", text, edits: [replaceRange(brackets, replacement)] };
+  }
+  const textIndexes = (index.kind === "Slice" ? index.children : [index]).filter((part) =>
+    isNumericText(getValue(failure, part)?.text),
+  );
+  const loop = container.kind === "VariableName" ? findBinding(container) : undefined;
+  if (loop?.kind === "loop" && loop.value && getType(failure, loop.value) === "dict") {
+    const text = `Looping over the dictionary ${quoteCode(loop.value.text)} gives its keys, so ${describeValue(failure, container)}. To reach the value, write ${quoteCode(`${loop.value.text}[${container.text}]`)}.`;
+    const lookups = findReads(loop.statement, container.text).filter(
+      (use) => asSubscript(use.parent)?.container === use,
+    );
+    return {
+      cause: "key-instead-of-value",
+      text,
+      edits: lookups.flatMap((use) => wrapNodes(use, `${loop.value?.text}[`, "]")),
+    };
+  }
+  return (
+    diagnoseItemAsIndex(subscript) ??
+    diagnoseTextAsNumber(
+      failure,
+      textIndexes,
+      "but a position has to be a whole number",
+      "int",
+    ) ?? {
+      cause: "key-on-sequence",
+      text: `${describeValue(failure, container)}, so its items are found by position, such as ‹[0]›, not by ${quoteCode(index.text)}. Only a dictionary looks things up by name.`,
+    }
+  );
+}
+
+function diagnoseNotSubscriptable(failure: RuntimeFailure): Diagnosis | undefined {
+  const subscript = asSubscript(failure.node);
+  const [type] = getGroups(
+    failure,
+    /^'(.+?)' object (?:is not subscriptable|does not support item)/,
+  );
+  if (!subscript || !type || /^(str|tuple)$/.test(type)) {
+    return undefined;
+  }
+  const { container, index, brackets } = subscript;
+  const subject = describeValue(failure, container, type);
+  if (/^(dict_\w+|map|filter|zip|generator|reversed|list_reverseiterator|enumerate)$/.test(type)) {
+    return {
+      cause: "index-on-iterator",
+      text: `${subject}, which has no positions. Turn it into a list first with ‹list()›.`,
+      edits: wrapInCall(container, "list"),
+    };
+  }
+  if (type === "set") {
+    const origin = findOrigin(failure, container);
+    const edits = origin.kind === "SetExpression" ? changeToList(origin) : undefined;
+    return {
+      cause: "index-on-set",
+      text: `${subject}, and a set has no order, so it has no positions. Use a list, with square brackets, when order matters.`,
+      edits,
+    };
+  }
+  if (isNumberType(type)) {
+    return {
+      cause: "index-on-number",
+      text: `${subject}, and a number has no items to pick with ‹[ ]›. Check that this is the variable you meant. For its digits, convert it with ‹str()› first.`,
+    };
+  }
+  const field = /^["'](\w+)["']$/.exec(index.text)?.[1];
+  const hasField =
+    field !== undefined && failure.sources.some(({ content }) => content.includes(`self.${field}`));
+  return {
+    cause: "index-on-object",
+    text: `${subject}, so square brackets don't work on it. Reach what it holds with a dot${hasField ? `: ${quoteCode(`${container.text}.${field}`)}` : ""}.`,
+    edits: hasField ? [replaceRange(brackets, `.${field}`)] : undefined,
+  };
+}
+
+export function changeToList(literal: CodeNode): TextEdit[] {
+  return [
+    replaceRange({ ...literal, to: literal.from + 1 }, "["),
+    replaceRange({ ...literal, from: literal.to - 1 }, "]"),
+  ];
+}
+
+function diagnoseImmutableItem(failure: RuntimeFailure): Diagnosis | undefined {
+  const { statement } = failure;
+  const subscript = asSubscript(failure.node);
+  const [type] = getGroups(failure, /^'(str|tuple)' object does(?: not|n't) support item/);
+  if (!subscript || !type) {
+    return undefined;
+  }
+  const { container, index } = subscript;
+  if (type === "tuple") {
+    const origin = findOrigin(failure, container);
+    const text = `${describeValue(failure, container, type)}, and a tuple can't be changed once it is made. Make it a list, with square brackets.`;
+    return {
+      cause: "tuple-item-assignment",
+      text,
+      edits: origin.kind === "TupleExpression" ? changeToList(origin) : undefined,
+    };
+  }
+  const name = container.text;
+  const value = statement.children.at(-1);
+  const nextIndex = index.kind === "Number" ? String(Number(index.text) + 1) : `${index.text} + 1`;
+  const parts = [
+    index.text === "0" ? "" : `${name}[:${index.text}]`,
+    value?.text,
+    index.text === "-1" ? "" : `${name}[${nextIndex}:]`,
+  ];
+  const canRebuild =
+    statement.kind === "AssignStatement" &&
+    statement.children.length === 3 &&
+    index.kind !== "Slice" &&
+    value &&
+    getType(failure, value) !== "int";
+  return {
+    cause: "string-item-assignment",
+    text: `${describeValue(failure, container, type)}, and a string can't be changed one letter at a time. Build a new string from slices of the old one.`,
+    edits: canRebuild
+      ? [replaceRange(statement, `${name} = ${parts.filter(Boolean).join(" + ")}`)]
+      : undefined,
+  };
+}
+
+function diagnoseUnhashable(failure: RuntimeFailure): Diagnosis | undefined {
+  const [type] = getGroups(failure, /unhashable type: '(.+?)'/);
+  const key = asSubscript(failure.node)?.index ?? asCall(failure.node)?.positional[0];
+  const lists = getDescendants(failure.node).filter(
+    (node) =>
+      node.kind === "ArrayExpression" &&
+      (node === key || getSibling(node, 1)?.kind === ":" || node.parent?.kind === "SetExpression"),
+  );
+  const edits =
+    lists.length > 0
+      ? lists.map((list) =>
+          replaceRange(
+            list,
+            `(${list.text.slice(1, -1)}${splitAtCommas(list).length === 1 ? "," : ""})`,
+          ),
+        )
+      : key && wrapInCall(key, "tuple");
+  return type === undefined
+    ? undefined
+    : {
+        cause: "unhashable-key",
+        text: `A dictionary key or a set item has to be something that can't change, and ${describeType(type)} can. Use text, a number or a tuple instead.`,
+        edits: type === "list" && asCall(failure.node)?.name !== "set" ? edits : undefined,
+      };
+}
+
+export const CONTAINER_TYPE_RULES: RuntimeRule[] = [
+  diagnoseIndexType,
+  diagnoseNotIterable,
+  diagnoseImmutableItem,
+  diagnoseNotSubscriptable,
+  diagnoseUnhashable,
+  diagnoseUnpackedSingleValue,
+];

@@ -1,0 +1,87 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import { asCall, asOperation, findAncestor, wrapInCall } from "@/explanations/source/syntax-tree";
+import { quoteCode } from "@/explanations/wording";
+import { getValue } from "./runtime-failure";
+import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
+
+export function diagnoseRaiseStatement({
+  node,
+  errorType,
+  message,
+  callSites,
+}: RuntimeFailure): Diagnosis | undefined {
+  if (node.kind !== "RaiseStatement" || message.startsWith("exceptions must derive")) {
+    return undefined;
+  }
+  const caller = callSites[0] ? ` The call on line ${callSites[0].node.line} led here.` : "";
+  return {
+    cause: "raised-by-program",
+    text: `Your own ‹raise› stopped the program with ‹${errorType}›${message === "" ? "" : `: ${quoteCode(message)}`}.${caller} To carry on instead, catch it with ‹try› and ‹except ${errorType}›.`,
+  };
+}
+
+function diagnoseEndOfInput({ errorType, node }: RuntimeFailure): Diagnosis | undefined {
+  if (errorType !== "EOFError" || asCall(node)?.name !== "input") {
+    return undefined;
+  }
+  const loop = findAncestor(node, "WhileStatement", "ForStatement");
+  return loop
+    ? {
+        cause: "input-loop-past-end",
+        text: `The loop on line ${loop.line} called ‹input()› again after all the input had been read. Check that the loop stops when it should.`,
+      }
+    : {
+        cause: "extra-input-call",
+        text: "This ‹input()› asked for another line, but no input was left. Check that you call ‹input()› only once for each value, and keep the answer in a variable.",
+      };
+}
+
+function diagnoseFailedAssertion(failure: RuntimeFailure): Diagnosis | undefined {
+  const condition =
+    failure.statement.kind === "AssertStatement" ? failure.statement.children[1] : undefined;
+  if (failure.errorType !== "AssertionError" || !condition) {
+    return undefined;
+  }
+  const operation = asOperation(condition);
+  const values = (operation ? [operation.left, operation.right] : [condition]).flatMap((side) => {
+    const preview = getValue(failure, side)?.preview;
+    return preview && !/^(Number|String)$/.test(side.kind)
+      ? [` ${quoteCode(side.text)} is ${quoteCode(preview)}.`]
+      : [];
+  });
+  return {
+    cause: "failed-assertion",
+    text: `This ‹assert› expects ${quoteCode(condition.text)} to be true, but it isn't.${values.join("")} Check the code that works out these values.`,
+  };
+}
+
+function diagnoseChangeDuringLoop({ message, node }: RuntimeFailure): Diagnosis | undefined {
+  const iterable = node.kind === "ForStatement" ? node.children.at(-2) : node;
+  return /changed size during iteration|keys changed during iteration/.test(message) && iterable
+    ? {
+        cause: "changed-during-loop",
+        text: `This loop adds to or removes from ${quoteCode(iterable.text)} while it is still going through it. Loop over a copy, made with ‹list()›.`,
+        edits: wrapInCall(iterable, "list"),
+      }
+    : undefined;
+}
+
+function diagnoseExhaustedIterator({ errorType, node }: RuntimeFailure): Diagnosis | undefined {
+  const call = asCall(node);
+  const iterator =
+    errorType === "StopIteration" && call?.name === "next" ? call.positional[0] : undefined;
+  return (
+    iterator && {
+      cause: "exhausted-iterator",
+      text: `${quoteCode(iterator.text)} has no items left for ‹next()›. Use a ‹for› loop, which stops by itself, or give ‹next()› a default.`,
+    }
+  );
+}
+
+/** Rules that apply whatever the exception's class. */
+export const PROGRAM_FLOW_RULES: RuntimeRule[] = [
+  diagnoseEndOfInput,
+  diagnoseFailedAssertion,
+  diagnoseChangeDuringLoop,
+  diagnoseExhaustedIterator,
+];

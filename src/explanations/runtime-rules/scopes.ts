@@ -1,0 +1,193 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import {
+  findOccurrences,
+  findReads,
+  findReturns,
+  getAllBindings,
+  getBindings,
+  getBodyStatements,
+  getDefinitionName,
+  getScope,
+} from "@/explanations/source/bindings";
+import type { Binding } from "@/explanations/source/bindings";
+import {
+  getIndent,
+  getLineRange,
+  insertAt,
+  insertLineBefore,
+} from "@/explanations/source/source-file";
+import {
+  appendToNode,
+  asCall,
+  containsRange,
+  findAncestor,
+  findChild,
+  getCalls,
+  getDescendants,
+  getLastLine,
+} from "@/explanations/source/syntax-tree";
+import { findSimilarWord } from "@/explanations/spelling";
+import type { RuntimeFailure } from "./runtime-failure";
+
+export function getScopeBindings({ node }: RuntimeFailure): Binding[] {
+  return getBindings(node.source, node.text).filter(({ scope }) => scope === getScope(node));
+}
+
+export function diagnoseLocalUsedOutside(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, facts } = failure;
+  const name = node.text;
+  const binding = getBindings(node.source, name).find(
+    ({ scope }) => scope.kind === "FunctionDefinition" && !containsRange(scope, node),
+  );
+  if (!binding || facts.nameOwners.length > 0) {
+    return undefined;
+  }
+  const definition = binding.scope;
+  const functionName = getDefinitionName(definition);
+  const call = getCalls(node.source)
+    .filter(
+      (candidate) =>
+        candidate.name === functionName &&
+        candidate.node.from < node.from &&
+        getScope(candidate.node) === getScope(node),
+    )
+    .at(-1);
+  const isResultDropped = call?.node.parent?.kind === "ExpressionStatement";
+  if (
+    !isResultDropped &&
+    findSimilarWord(
+      name,
+      facts.variables.map(({ code }) => code),
+    )
+  ) {
+    return undefined;
+  }
+  const returns = findReturns(definition);
+  const returnsName =
+    returns.length > 0 && returns.every(({ children }) => children[1]?.text === name);
+  const lastStatement = getBodyStatements(definition).at(-1);
+  const diagnosis = {
+    cause: "local-used-outside",
+    text: `‹${name}› is local to the function ‹${functionName}›, so it only exists inside that function. ${returnsName ? "Store what the function returns" : "Return it from there and store the result"}, or pass it to where you need it.`,
+  };
+  const caller = failure.callSites[0];
+  const parameterList = findChild(getScope(node), "ParamList");
+  if (
+    caller &&
+    parameterList &&
+    getScope(caller.node) === definition &&
+    getCalls(node.source).filter((other) => other.name === caller.name).length === 1
+  ) {
+    const edits = [parameterList, caller.argumentList].map((list) =>
+      insertAt(node.source, list.to - 1, list.children.length > 2 ? `, ${name}` : name),
+    );
+    return { ...diagnosis, edits };
+  }
+  if (!call || !isResultDropped || !lastStatement || (returns.length > 0 && !returnsName)) {
+    return diagnosis;
+  }
+  const lineEnd = getLineRange(node.source, lastStatement.line, getLastLine(lastStatement)).to;
+  const addedReturn = returnsName
+    ? []
+    : [insertAt(node.source, lineEnd, `${getIndent(lastStatement)}return ${name}\n`)];
+  return {
+    ...diagnosis,
+    edits: [insertAt(node.source, call.node.from, `${name} = `), ...addedReturn],
+  };
+}
+
+export function diagnoseMissingScopeDeclaration(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, facts, statement } = failure;
+  const name = node.text;
+  const scope = getScope(node);
+  const outer = getBindings(node.source, name)
+    .filter(
+      (binding) =>
+        binding.scope !== scope &&
+        binding.scope.kind !== "ClassDefinition" &&
+        containsRange(binding.scope, node),
+    )
+    .at(-1);
+  const [firstLocal] = getScopeBindings(failure);
+  const isCalled = asCall(node.parent)?.callee === node;
+  if (firstLocal && isCalled && (facts.builtinNames.includes(name) || outer?.kind === "function")) {
+    const variables = findOccurrences(scope, name).filter(
+      (use) => asCall(use.parent)?.callee !== use,
+    );
+    return {
+      cause: "local-shadows-function",
+      text: `Line ${firstLocal.node.line} makes a variable called ‹${name}›, which hides the function ‹${name}()› in all of ‹${getDefinitionName(scope)}›. Give the variable another name.`,
+      edits: variables.map((variable) => appendToNode(variable, "_value")),
+    };
+  }
+  const firstStatement = getBodyStatements(scope).find(
+    ({ children }) => children[0]?.kind !== "String",
+  );
+  const isSetConditionally =
+    firstLocal &&
+    firstLocal.kind !== "update" &&
+    firstLocal.statement !== statement &&
+    firstLocal.node.from < node.from;
+  if (!outer || !firstStatement || (isSetConditionally && outer.node.from > scope.to)) {
+    return undefined;
+  }
+  const keyword = outer.scope.kind === "Script" ? "global" : "nonlocal";
+  const sharedNames = getAllBindings(node.source)
+    .filter((binding) => {
+      const isFirst =
+        getBindings(node.source, binding.node.text).find((other) => other.scope === scope) ===
+        binding;
+      const readsItself =
+        binding.kind === "update" ||
+        (binding.kind === "assignment" &&
+          findReads(binding.statement, binding.node.text).length > 0);
+      return (
+        isFirst &&
+        readsItself &&
+        getBindings(node.source, binding.node.text).some((other) => other.scope === outer.scope)
+      );
+    })
+    .map((binding) => binding.node.text);
+  return {
+    cause: `missing-${keyword}`,
+    text: `‹${getDefinitionName(scope)}› changes ‹${name}›, so Python treats it as a new local variable that has no value yet. To use the ‹${name}› from line ${outer.node.line}, start the function with ‹${keyword} ${name}›.`,
+    edits: [
+      insertLineBefore(
+        firstStatement,
+        `${keyword} ${[...new Set([name, ...sharedNames])].join(", ")}`,
+      ),
+    ],
+  };
+}
+
+export function diagnoseMissingSelfPrefix({ node, facts }: RuntimeFailure): Diagnosis | undefined {
+  if (
+    !facts.nameOwners.includes("self") &&
+    !(
+      findAncestor(node, "ClassDefinition")?.text.includes(`self.${node.text} =`) &&
+      facts.variables.some(({ code }) => code === "self")
+    )
+  ) {
+    return undefined;
+  }
+  const method = getScope(node);
+  const uses = findOccurrences(method, node.text).filter((use) => use.parent !== method);
+  const siblingUses =
+    uses.length > 0
+      ? getDescendants(method).filter(
+          (other) =>
+            other.kind === "VariableName" &&
+            other.text !== node.text &&
+            getScope(method).text.includes(`self.${other.text} =`) &&
+            !facts.variables.some(({ code }) => code === other.text) &&
+            !getBindings(node.source, other.text).some(({ scope }) => scope === method) &&
+            findOccurrences(method, other.text).includes(other),
+        )
+      : [];
+  return {
+    cause: "missing-self-prefix",
+    text: `‹${node.text}› belongs to the object, so inside a method it is written ‹self.${node.text}›.`,
+    location: node,
+    edits: [...uses, ...siblingUses].map((use) => insertAt(node.source, use.from, "self.")),
+  };
+}

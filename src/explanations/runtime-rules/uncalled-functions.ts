@@ -1,0 +1,82 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import { findDefinition, getParameters, isMethod } from "@/explanations/source/bindings";
+import { replaceRange } from "@/explanations/source/source-file";
+import {
+  appendToNode,
+  asAttribute,
+  asSubscript,
+  getNodes,
+} from "@/explanations/source/syntax-tree";
+import { quoteCode } from "@/explanations/wording";
+import { getInputs } from "./none-values";
+import { describeLine, findOrigin, getType } from "./runtime-failure";
+import type { RuntimeFailure } from "./runtime-failure";
+
+const FUNCTION_TYPE = /^(function|method|builtin_function_or_method|method_descriptor)$/;
+const TAKES_NO_ARGUMENTS =
+  /^(input|lower|upper|title|capitalize|[lr]?strip|split|keys|values|items|read|readlines?|copy|pop|random|now|today|time|isdigit)$/;
+
+export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, message, sources } = failure;
+  const subscript = asSubscript(node);
+  const isAboutFunction = /\b(builtin_function_or_method|function|method)(?:'|"| object|$)/.test(
+    message,
+  );
+  const isTypeSubscript = /type '\w+' is not subscriptable|'type' object is not subscriptable/.test(
+    message,
+  );
+  if (
+    subscript &&
+    (isAboutFunction || isTypeSubscript) &&
+    message.includes("not subscriptable") &&
+    !/^(split|keys|values|items|lower|upper)$/.test(
+      asAttribute(findOrigin(failure, subscript.container))?.property.text ?? "",
+    ) &&
+    findOrigin(failure, subscript.container) === subscript.container
+  ) {
+    const sameMistakes = getNodes(node.source).flatMap((other) =>
+      asSubscript(other)?.container.text === subscript.container.text
+        ? (asSubscript(other)?.brackets ?? [])
+        : [],
+    );
+    return {
+      cause: "square-bracket-call",
+      text: `${quoteCode(subscript.container.text)} is a function, so call it with round brackets ‹( )›. Square brackets pick an item out of a list.`,
+      location: node,
+      edits: sameMistakes.map((brackets) =>
+        replaceRange(brackets, `(${brackets.text.slice(1, -1)})`),
+      ),
+    };
+  }
+  const culprit = getInputs(failure).find((input) =>
+    input !== node.children[0] || node.kind !== "CallExpression"
+      ? FUNCTION_TYPE.test(getType(failure, input) ?? "") ||
+        (asAttribute(input) && getType(failure, input) === undefined)
+      : false,
+  );
+  if (!isAboutFunction || !culprit) {
+    return undefined;
+  }
+  const origin = findOrigin(failure, culprit);
+  const name = asAttribute(origin)?.property.text ?? origin.text;
+  const definition = findDefinition(sources, name);
+  const requiredCount =
+    definition &&
+    getParameters(definition).filter(({ isRequired }) => isRequired).length -
+      (isMethod(definition) ? 1 : 0);
+  if (!definition && origin.kind === "VariableName" && name !== "input") {
+    return {
+      cause: "builtin-as-variable",
+      text: `‹${name}› here is one of Python's own functions, because you never gave a variable of that name a value. Create your own variable first, ideally with another name, or call ‹${name}(…)›.`,
+    };
+  }
+  return {
+    cause: "function-not-called",
+    text: `${quoteCode(origin.text)} on ${describeLine(failure, origin)} has no brackets after it, so it is the function itself, not its result. Call it: ${quoteCode(`${origin.text}(${requiredCount ? "…" : ""})`)}.`,
+    location: origin,
+    edits:
+      requiredCount === 0 || (!definition && TAKES_NO_ARGUMENTS.test(name))
+        ? [appendToNode(origin, "()")]
+        : undefined,
+  };
+}

@@ -1,0 +1,226 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import type { CodeLine } from "@/explanations/source/masked-code";
+import { getIndentUnit, setIndent } from "@/explanations/source/source-file";
+import { BLOCK_KEYWORD, getStatementsAbove, takeLinesBelow } from "./syntax-failure";
+import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+import { CLAUSE, shiftLines, getBlock, getOpenLines, findUnindentedBody } from "./blocks";
+
+const HEADERS_BY_CLAUSE: Record<string, RegExp> = {
+  else: /^(if|elif|except)\b/,
+  elif: /^(if|elif)\b/,
+  except: /^(try|except)\b/,
+  finally: /^(try|except|else)\b/,
+};
+
+function diagnoseMissingIndent(failure: SyntaxFailure): Diagnosis[] {
+  const { source, errorLine, lines } = failure;
+  const header =
+    lines[Number(/expected an indented block.* on line (\d+)/.exec(failure.message)?.[1]) - 1];
+  if (!header) {
+    return [];
+  }
+  const keyword = BLOCK_KEYWORD.exec(header.code)?.[1];
+  const isEmpty =
+    errorLine === header ||
+    errorLine.code === "" ||
+    CLAUSE.test(errorLine.code) ||
+    (keyword === "def" && errorLine.code.startsWith("def "));
+  if (isEmpty) {
+    const text = `The ‹${keyword}› on line ${header.line} has no indented code under it, and a comment doesn't count. Write what it should do, or put an indented ‹pass› there for now.`;
+    return [{ cause: "empty-block", text, location: header }];
+  }
+  const diagnosis = {
+    cause: "missing-indent",
+    text: `Line ${header.line} ends with a colon, so the code that belongs to this ‹${keyword}› has to be indented under it. Add spaces at the start of line ${errorLine.line}.`,
+  };
+  const [next] = takeLinesBelow(failure, errorLine, () => true).filter(
+    (line) => !line.isContinuation,
+  );
+  const indent = header.indent + getIndentUnit(source);
+  const isHeader = BLOCK_KEYWORD.test(errorLine.code);
+  const isOnlyLineWrong = next && next.indent.length > (isHeader ? indent : header.indent).length;
+  return [
+    ...(isOnlyLineWrong ? [[setIndent(errorLine, isHeader ? indent : next.indent)]] : []),
+    ...(errorLine.indent.length < header.indent.length && !isHeader
+      ? [[setIndent(errorLine, indent)]]
+      : []),
+    shiftLines(findUnindentedBody(failure, header), indent),
+    shiftLines(getBlock(failure, errorLine), indent),
+    undefined,
+  ].map((edits) => ({ ...diagnosis, edits }));
+}
+
+function diagnoseUnexpectedIndent(failure: SyntaxFailure): Diagnosis[] {
+  const { errorLine } = failure;
+  const [previous, beforePrevious] = getStatementsAbove(failure, errorLine);
+  if (failure.message !== "unexpected indent") {
+    return [];
+  }
+  const diagnosis = {
+    cause: "unexpected-indent",
+    text: `Line ${errorLine.line} is indented further than the code before it, but no new block starts here. Only indent after a line that ends in ‹:›. Remove the extra spaces.`,
+  };
+  const indent = previous?.indent ?? "";
+  const run = takeLinesBelow(
+    failure,
+    errorLine,
+    (line) => line.indent.length >= errorLine.indent.length,
+  );
+  const isPreviousOutdented =
+    previous &&
+    beforePrevious &&
+    getOpenLines(failure, previous).some((line) => line.indent === errorLine.indent) &&
+    previous.line === beforePrevious.line + 1 &&
+    errorLine.line === previous.line + 1;
+  const outdented = isPreviousOutdented
+    ? [
+        {
+          cause: "line-left-block",
+          text: `Line ${previous.line} is indented less than the lines around it, so it ends the block early. Line it up with them.`,
+          edits: [setIndent(previous, errorLine.indent)],
+        },
+      ]
+    : [];
+  return [
+    ...outdented,
+    ...(BLOCK_KEYWORD.test(errorLine.code) &&
+    run[0]?.indent === indent + getIndentUnit(failure.source)
+      ? [{ ...diagnosis, edits: [setIndent(errorLine, indent)] }]
+      : []),
+    { ...diagnosis, edits: shiftLines([errorLine, ...run], indent) },
+    { ...diagnosis, edits: [setIndent(errorLine, indent)] },
+    diagnosis,
+  ];
+}
+
+function diagnoseMixedTabs(failure: SyntaxFailure): Diagnosis[] {
+  const lines = failure.lines.filter((line) => line.code !== "" && !line.isContinuation);
+  const tabLines = lines.filter((line) => line.indent.includes("\t"));
+  const spaceWidth = Math.min(
+    ...lines.map((line) => /^ +$/.exec(line.indent)?.[0].length ?? Infinity),
+  );
+  if (!/indent/.test(failure.message) || tabLines.length === 0 || spaceWidth === Infinity) {
+    return [];
+  }
+  const diagnosis = {
+    cause: "mixed-tabs",
+    text: "Some lines are indented with tabs and others with spaces. They look alike, but Python can't tell how they line up. Use spaces for all of them.",
+    location: failure.errorLine,
+  };
+  return [
+    ...[Math.min(spaceWidth, 4), 4, 8].map((width) => ({
+      ...diagnosis,
+      edits: tabLines.map((line) =>
+        setIndent(line, line.indent.replaceAll("\t", " ".repeat(width))),
+      ),
+    })),
+    ...(failure.message.includes("tabs") ? [diagnosis] : []),
+  ];
+}
+
+function diagnoseMisalignedClause(failure: SyntaxFailure): Diagnosis[] {
+  const { errorLine } = failure;
+  const clause = CLAUSE.exec(errorLine.code)?.[1] ?? "";
+  const headerPattern = HEADERS_BY_CLAUSE[clause];
+  const headers = getOpenLines(failure, errorLine).filter((line) => headerPattern?.test(line.code));
+  if (headers.some((header) => header.indent === errorLine.indent)) {
+    return [];
+  }
+  const block = getBlock(failure, errorLine);
+  const bodyWidth = takeLinesBelow(failure, errorLine, () => true)[0]?.indent.length ?? 0;
+  return headers.flatMap((header) => {
+    const text = `This ‹${clause}› has to line up exactly with its ‹${BLOCK_KEYWORD.exec(header.code)?.[1]}› on line ${header.line}. Give them the same indentation.`;
+    const isBodyRight = bodyWidth === (header.indent + getIndentUnit(failure.source)).length;
+    const edits = shiftLines(isBodyRight ? [errorLine] : block, header.indent);
+    return [{ cause: "misaligned-clause", text, edits }];
+  });
+}
+
+function diagnoseInconsistentDedent(failure: SyntaxFailure): Diagnosis[] {
+  const { errorLine } = failure;
+  if (!failure.message.startsWith("unindent does not match")) {
+    return [];
+  }
+  const width = errorLine.indent.length;
+  const openLines = getOpenLines(failure, errorLine);
+  const [previous, header] = openLines;
+  const diagnosis = {
+    cause: "inconsistent-indent",
+    text: `The indentation of line ${errorLine.line} doesn't line up with any block above it. Lines in the same block need exactly the same number of spaces.`,
+  };
+  const isPreviousTooDeep =
+    (previous && header && errorLine.indent === header.indent + getIndentUnit(failure.source)) ||
+    (previous && header && width % 4 === 0 && previous.indent.length % 4 !== 0);
+  const [next] = takeLinesBelow(failure, errorLine, () => true);
+  const sameIndentRun = [
+    errorLine,
+    ...takeLinesBelow(failure, errorLine, (line) => line.indent.length >= width),
+  ];
+  function measureDistance({ indent }: CodeLine): number {
+    return (
+      Math.abs(indent.length - width) - (indent === next?.indent ? 0.5 : 0) - indent.length / 1000
+    );
+  }
+  const candidates = [...openLines]
+    .sort((first, second) => measureDistance(first) - measureDistance(second))
+    .flatMap(({ indent }) =>
+      [[setIndent(errorLine, indent)], shiftLines(sameIndentRun, indent)].slice(
+        next?.indent === errorLine.indent ? 1 : 0,
+      ),
+    );
+  const previousFix =
+    previous && isPreviousTooDeep
+      ? [
+          {
+            ...diagnosis,
+            text: `Line ${previous.line} is indented further than line ${errorLine.line}, but they belong to the same block. Give them exactly the same number of spaces.`,
+            edits: getBlock(failure, header ?? previous)
+              .filter((line) => line.indent === previous.indent && line.line < errorLine.line)
+              .map((line) => setIndent(line, errorLine.indent)),
+          },
+        ]
+      : [];
+  return [...previousFix, ...candidates.map((edits) => ({ ...diagnosis, edits })), diagnosis];
+}
+
+function diagnoseInterruptedClause(failure: SyntaxFailure): Diagnosis[] {
+  const { errorLine } = failure;
+  const isInsideTry = failure.message.includes("expected 'except' or 'finally'");
+  const clauseLine = isInsideTry
+    ? failure.lines.slice(errorLine.line - 1).find((line) => line.code.startsWith("except"))
+    : errorLine;
+  const clause = CLAUSE.exec(clauseLine?.code ?? "")?.[1] ?? "";
+  const siblings = clauseLine
+    ? getStatementsAbove(failure, clauseLine).filter(
+        (line) => line.indent.length <= clauseLine.indent.length,
+      )
+    : [];
+  const headerIndex = siblings.findIndex((line) => BLOCK_KEYWORD.test(line.code));
+  const header = siblings[headerIndex];
+  const strayLines = siblings.slice(0, headerIndex).reverse();
+  if (
+    !header ||
+    !strayLines[0] ||
+    header.indent !== clauseLine?.indent ||
+    !HEADERS_BY_CLAUSE[clause]?.test(header.code)
+  ) {
+    return [];
+  }
+  const bodyIndent = getBlock(failure, header)[1]?.indent ?? "";
+  return [
+    {
+      cause: "interrupted-clause",
+      text: `Line ${strayLines[0].line} isn't indented, so it ends the block of line ${header.line} and leaves the ‹${clause}› with nothing to belong to. Indent it to keep it in the block.`,
+      edits: strayLines.map((line) => setIndent(line, bodyIndent)),
+    },
+  ];
+}
+
+export const INDENTATION_RULES: SyntaxRule[] = [
+  diagnoseMixedTabs,
+  diagnoseMissingIndent,
+  diagnoseUnexpectedIndent,
+  diagnoseMisalignedClause,
+  diagnoseInconsistentDedent,
+  diagnoseInterruptedClause,
+];

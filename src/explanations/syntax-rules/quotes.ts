@@ -1,0 +1,281 @@
+import type { Diagnosis } from "@/explanations/diagnosis";
+import {
+  getLineOffset,
+  getLineText,
+  insertAt,
+  replaceRange,
+} from "@/explanations/source/source-file";
+import type { SourceRange } from "@/explanations/source/source-file";
+import { quoteCode } from "@/explanations/wording";
+import { isNameBound } from "./syntax-failure";
+import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+
+interface RawLine extends SourceRange {
+  text: string;
+}
+
+/** The mask is unreliable on a line whose quotes are wrong, so these rules read its raw text. */
+function getRawLine({ source, errorLine }: SyntaxFailure): RawLine {
+  const text = getLineText(source, errorLine.line).trimEnd();
+  const from = getLineOffset(source, errorLine.line);
+  return { source, from, to: from + text.length, text };
+}
+
+function isUnterminated({ message }: SyntaxFailure): boolean {
+  return /^unterminated (f-)?string/.test(message);
+}
+
+function proposeLines(line: RawLine, cause: string, text: string, rewrites: string[]): Diagnosis[] {
+  return rewrites
+    .filter((rewrite) => rewrite !== line.text)
+    .map((rewrite) => ({ cause, text, edits: [replaceRange(line, rewrite)] }));
+}
+
+function diagnoseApostrophe(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const word = /[A-Za-z]+'(?:s|t|m|d|re|ll|ve|clock|[A-Z][a-z]+)\b/.exec(
+    line.text.replace(/\bf'/g, "'"),
+  )?.[0];
+  const rewrite = line.text.replace(
+    /"[^"]*"|(?<=\W|\bf)'((?:[^'\\]|\\.|(?<=\w)'(?=[A-Za-z]))*)'(?![A-Za-z])/g,
+    (token: string, content?: string) =>
+      content?.includes("'") ? `"${content.replaceAll('"', '\\"')}"` : token,
+  );
+  const text = `The apostrophe in ‹${word}› ends the text early, because the text also starts with a single quote. Put double quotes ‹"› around it instead.`;
+  return word ? proposeLines(line, "apostrophe-in-string", text, [rewrite]) : [];
+}
+
+function diagnoseTrailingBackslash(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const text =
+    "A backslash ‹\\› just before a quote stops that quote from ending the text. To end with a real backslash, write two: ‹\\\\›.";
+  const rewrite = line.text.replace(/(?<!\\)\\(["'])(?=[^"']*$)/, "\\\\$1");
+  return isUnterminated(failure) ? proposeLines(line, "trailing-backslash", text, [rewrite]) : [];
+}
+
+function diagnoseMismatchedQuotes(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const rewrite = line.text.replace(
+    /(["'])(?:(?!\1).)*\1(?![A-Za-z\d])|(["'])((?:(?!\2).)*?)(?!\2)["'](?=\s*(?:[)\]},:+.]|$))/g,
+    (token: string, _, quote?: string, content?: string) =>
+      quote ? `${quote}${content}${quote}` : token,
+  );
+  const text =
+    "This text starts with one kind of quote and ends with the other. Use the same quote, ‹\"› or ‹'›, at both ends.";
+  return isUnterminated(failure) ? proposeLines(line, "mismatched-quotes", text, [rewrite]) : [];
+}
+
+function diagnoseStringOverLines(failure: SyntaxFailure): Diagnosis[] {
+  const { source, from } = failure;
+  const match =
+    /^(f?)(["'])((?:(?!\2)[^\n)])*\n(?:(?!\2)[^=(])*[^\s=(,[{+]\s?)\2(?=\)?[ \t]*$)/m.exec(
+      source.content.slice(from, from + 1000),
+    );
+  if (!isUnterminated(failure) || match?.index !== 0) {
+    return [];
+  }
+  const [token, prefix = "", quote = "", content = ""] = match;
+  const insert = `${prefix}${quote.repeat(3)}${content}${quote.repeat(3)}`;
+  return [
+    {
+      cause: "string-over-lines",
+      text: "Text in ordinary quotes has to end on the line where it starts. For text over several lines, use three quotes at each end.",
+      edits: [replaceRange({ source, from, to: from + token.length }, insert)],
+    },
+  ];
+}
+
+/** A quote opens a string when code could precede it, and closes one when code could follow it. */
+function classifyQuotes(text: string, quote: string): { index: number; isOpening: boolean }[] {
+  let isInString = false;
+  return [...text.matchAll(new RegExp(`(?<!\\\\)${quote}`, "g"))].map(({ index }) => {
+    const canOpen = /(?:^|[=([{,+:*%]|\b(?:in|return|if|else|or|and|case))\s*[frb]?$/.test(
+      text.slice(0, index),
+    );
+    const canClose = /^\s*(?:$|[)\]},:+*%#]|[=!]=|\.\w+\(|(?:in|if|else|or|and|for|not)\b)/.test(
+      text.slice(index + 1),
+    );
+    const isOpening = canOpen === canClose ? !isInString : canOpen;
+    isInString = isOpening;
+    return { index, isOpening };
+  });
+}
+
+function countOpenBrackets(code: string): number {
+  const bare = code.replace(/(["']).*?\1/g, "");
+  return bare.replace(/[^([{]/g, "").length - bare.replace(/[^)\]}]/g, "").length;
+}
+
+/** Offsets in `content` at which an unclosed string could end, most likely first. */
+function findStringEnds(failure: SyntaxFailure, before: string, content: string): number[] {
+  const isLast = !/["']$/.test(content);
+  const closers = String.raw`(?:\s*[)\]}]){${Math.max(countOpenBrackets(before), 0)}}`;
+  const colon = /^\s*(?:if|elif|while|for|with|case)\b/.test(before) ? ":" : "";
+  const comma = failure.errorLine.isContinuation ? ",?" : "";
+  const lineEnd = new RegExp(
+    String.raw`${closers}(?:\.\w+\(\))*${colon}${comma}(?:\s{2,}#.*)?$`,
+  ).exec(content);
+  const beforeVariable = [
+    ...content.matchAll(/(?:,| ?\+) ?([A-Za-z_]\w*)(?=\s*[,+)([.*/-]|$)/g),
+  ].filter(
+    ({ 1: name = "" }) =>
+      isNameBound(failure, name) || /^(str|len|round|sum|max|min|int)$/.test(name),
+  );
+  const beforeNextString = isLast
+    ? null
+    : /(?:[,:]| ?\+| (?:or|and|in) .*?|\].*?)\s*f?["']$/.exec(content);
+  const beforeKeyValue = /[{,]\s*$|^\s*$/.test(before) ? /:(?= ?[\d[{TF])/.exec(content) : null;
+  const beforeBracket = before.endsWith("[") ? /\]/.exec(content) : null;
+  return [
+    beforeBracket,
+    ...beforeVariable,
+    beforeNextString,
+    beforeKeyValue,
+    isLast ? lineEnd : null,
+  ].flatMap((match) => (match ? [match.index] : []));
+}
+
+function diagnoseMissingQuote(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const quote = /["']/.exec(failure.source.content.slice(failure.from))?.[0] ?? '"';
+  const quotes = classifyQuotes(line.text, quote);
+  if (
+    quotes.length % 2 === 0 ||
+    !/unterminated (f-)?string|invalid|f-string/.test(failure.message)
+  ) {
+    return [];
+  }
+  const brokenIndex = quotes.findIndex(({ isOpening }, index) =>
+    isOpening ? quotes[index + 1]?.isOpening !== false : quotes[index - 1]?.isOpening !== true,
+  );
+  const broken = quotes[brokenIndex];
+  if (!broken) {
+    return [];
+  }
+  const before = line.text.slice(0, broken.index);
+  if (broken.isOpening) {
+    const next = quotes[brokenIndex + 1];
+    const content = line.text.slice(broken.index + 1, next && next.index + 1);
+    return findStringEnds(failure, before, content).map((end) => ({
+      cause: "missing-closing-quote",
+      text: `The text ${quoteCode(quote + content.slice(0, end))} starts with a quote but never ends. Add the closing quote ‹${quote}›.`,
+      edits: [insertAt(line.source, line.from + broken.index + 1 + end, quote)],
+    }));
+  }
+  const searchFrom = (quotes[brokenIndex - 1]?.index ?? -1) + 1;
+  const starts = [
+    ...before
+      .slice(searchFrom)
+      .matchAll(/\w\((?:f(?=[A-Z{]))?|(?:[=+]|return) ?|[[{]|[,:] ?|^\s+/g),
+  ]
+    .map((match) => ({
+      offset: searchFrom + match.index + match[0].length,
+      isWeak: /^[,:\s]/.test(match[0]),
+    }))
+    .reverse();
+  return [...starts.filter((x) => !x.isWeak), ...starts.filter((x) => x.isWeak).reverse()].map(
+    ({ offset }) => ({
+      cause: "missing-opening-quote",
+      text: `The text ${quoteCode(before.slice(offset) + quote)} ends with a quote but doesn't start with one. Add the opening quote ‹${quote}›.`,
+      edits: [insertAt(line.source, line.from + offset, quote)],
+    }),
+  );
+}
+
+function diagnoseUnterminatedString(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  if (failure.message.startsWith("unterminated triple-quoted")) {
+    const cause = "unclosed-triple-quotes";
+    const text =
+      "This text starts with three quotes and never ends, so it swallows the rest of the file. Close it with the same three quotes.";
+    const rewrite = line.text.replace(/(("|')\2\2.*?[^"'])\2{1,2}(\)?)$/, "$1$2$2$2$3");
+    return [...proposeLines(line, cause, text, [rewrite]), { cause, text }];
+  }
+  if (!isUnterminated(failure)) {
+    return [];
+  }
+  const text = "This line has one quote too many. Text needs exactly one quote at each end.";
+  return [
+    ...proposeLines(line, "extra-quote", text, [line.text.replace(/(?<=[^\s(,=])(["'])\1/, "$1")]),
+    ...diagnoseMissingQuote(failure),
+    {
+      cause: "missing-closing-quote",
+      text: "Some text on this line has a quote at only one end. Check that every opening quote has a matching closing quote.",
+    },
+  ];
+}
+
+function diagnoseQuotesInString(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const match = /^([^"']*)(["'])(.*?)\2([^"'\s,+)](?:[^"']*[^"'\s,+(])?)\2(.*)\2([^"']*)$/.exec(
+    line.text,
+  );
+  const [, before = "", quote = "", start = "", inner = "", end = "", after = ""] = match ?? [];
+  if (!match || isUnterminated(failure) || (!inner.includes(" ") && isNameBound(failure, inner))) {
+    return [];
+  }
+  const content = `${start}${quote}${inner}${quote}${end}`;
+  const otherQuote = quote === '"' ? "'" : '"';
+  const literal = content.includes(otherQuote)
+    ? `${quote}${content.replaceAll(quote, `\\${quote}`)}${quote}`
+    : `${otherQuote}${content}${otherQuote}`;
+  const text = `The quotes around ${quoteCode(inner)} end the text early, because the same kind of quote started it. Use the other kind on the outside, or put a backslash before each inner quote.`;
+  return proposeLines(line, "quotes-in-string", text, [before + literal + after]);
+}
+
+function diagnoseBackslashEscape(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  const text =
+    "In text, a backslash starts a special code, and ‹\\U›, ‹\\u›, ‹\\x› or ‹\\N› here isn't a valid one. Put ‹r› before the opening quote to keep backslashes as they are.";
+  const rewrite = line.text.replace(/(["'])[^"']*\\[UuxN][^"']*\1/g, "r$&");
+  return failure.message.includes("unicodeescape")
+    ? proposeLines(line, "backslash-escape", text, [rewrite])
+    : [];
+}
+
+function diagnoseFormatString(failure: SyntaxFailure): Diagnosis[] {
+  const line = getRawLine(failure);
+  if (/\bf ["']/.test(failure.errorLine.code)) {
+    const text =
+      "The ‹f› of an f-string has to touch its opening quote, with no space between them.";
+    return proposeLines(line, "space-after-f", text, [line.text.replace(/\bf (?=["'])/g, "f")]);
+  }
+  if (
+    !/\bf["'].*[{}]/.test(line.text) ||
+    !/f-string|'\{'|'\}'/.test(failure.message + failure.masked[failure.from])
+  ) {
+    return [];
+  }
+  if (failure.message.includes("valid expression required")) {
+    const text =
+      "The ‹{}› in this f-string is empty. Put a variable or calculation between the braces, such as ‹{name}›.";
+    return [{ cause: "empty-placeholder", text }];
+  }
+  const cause = "unbalanced-placeholder";
+  const text =
+    "In an f-string, each value needs an opening brace ‹{› and a closing brace ‹}›. One on this line is missing its partner.";
+  const value = String.raw`[\w.]+(?:\([^()]*\)|\[[^\]]*\]|\.\w+| ?[-+*/] ?[\w.]+)*(?::[<>^,.\d]+[a-z%]?)?`;
+  const rewrites = [
+    line.text.replace(new RegExp(String.raw`(\{${value})[)\]](?=[^{}]*["'])`), "$1}"),
+    line.text.replace(new RegExp(String.raw`\{(?=(${value}))\1(?![^{"]*\})`, "g"), "$&}"),
+    line.text.replace(
+      new RegExp(String.raw`(\{[^{}]*\})|[([]?(${value}\})`, "g"),
+      (token: string, whole?: string, rest?: string) => (whole ? token : `{${rest}`),
+    ),
+    line.text.replace(/(\{[^{}]*\})\}/g, "$1"),
+  ];
+  const isCertain = /single '\}'|expecting '\}'/.test(failure.message);
+  return [...proposeLines(line, cause, text, rewrites), ...(isCertain ? [{ cause, text }] : [])];
+}
+
+export const QUOTE_RULES: SyntaxRule[] = [
+  diagnoseBackslashEscape,
+  diagnoseFormatString,
+  diagnoseApostrophe,
+  diagnoseTrailingBackslash,
+  diagnoseMismatchedQuotes,
+  diagnoseStringOverLines,
+  diagnoseUnterminatedString,
+  diagnoseMissingQuote,
+  diagnoseQuotesInString,
+];
