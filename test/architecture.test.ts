@@ -30,7 +30,9 @@ function getDirectoryImports() {
 
 function findCycle(imports: Map<string, Set<string>>, chain: string[]): string[] | undefined {
   for (const target of imports.get(chain.at(-1)) ?? []) {
-    const cycle = chain.includes(target) ? [...chain, target] : findCycle(imports, [...chain, target]);
+    const cycle = chain.includes(target)
+      ? [...chain, target]
+      : findCycle(imports, [...chain, target]);
     if (cycle) {
       return cycle;
     }
@@ -39,7 +41,9 @@ function findCycle(imports: Map<string, Set<string>>, chain: string[]): string[]
 }
 
 test("the directories of src form no import cycle", () => {
-  expect(findCycle(getDirectoryImports(), ["root.tsx"]) ?? findCycle(getDirectoryImports(), ["app"])).toBeUndefined();
+  expect(
+    findCycle(getDirectoryImports(), ["root.tsx"]) ?? findCycle(getDirectoryImports(), ["app"]),
+  ).toBeUndefined();
 });
 
 test.each(["components", "styles", "storage"])("%s imports no feature", (directory) => {
@@ -51,11 +55,14 @@ test.each(["components", "styles", "storage"])("%s imports no feature", (directo
 });
 
 test("src has no development or browser branch", () => {
-  expect(listMatchingFiles("src", /__DEV__|"web"|\bweb:|from "(@test|[./]*\/(dev|test))\//)).toEqual([]);
+  expect(
+    listMatchingFiles("src", /__DEV__|"web"|\bweb:|from "(@test|[./]*\/(dev|test))\//),
+  ).toEqual([]);
 });
 
 test("src calls no method that Hermes lacks", () => {
-  const missingMethods = /\.toSorted\(|Object\.groupBy|Map\.groupBy|Array\.fromAsync|Intl\.(RelativeTimeFormat|Segmenter|ListFormat|PluralRules)/;
+  const missingMethods =
+    /\.toSorted\(|Object\.groupBy|Map\.groupBy|Array\.fromAsync|Intl\.(RelativeTimeFormat|Segmenter|ListFormat|PluralRules)/;
 
   expect(listMatchingFiles("src", missingMethods)).toEqual([]);
 });

@@ -1,5 +1,11 @@
 import { expect } from "@playwright/test";
-import { createProject, expectCode, getActiveLineNumber, setCode, typeCode } from "../editor/editor-actions";
+import {
+  createProject,
+  expectCode,
+  getActiveLineNumber,
+  setCode,
+  typeCode,
+} from "../editor/editor-actions";
 import { test } from "../fixtures";
 import { getButton } from "../get-button";
 import { answerPrompt, getOutput, getRunStatus, runNewProject } from "./console-actions";

@@ -36,7 +36,10 @@ for n in range(1, 3001):
 });
 
 test("output follows the end only until the user scrolls up", async ({ page }) => {
-  await runNewProject(page, "import time\nfor n in range(4000):\n    print(n)\n    time.sleep(0.02)\n");
+  await runNewProject(
+    page,
+    "import time\nfor n in range(4000):\n    print(n)\n    time.sleep(0.02)\n",
+  );
   await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(1000);
 
   await getOutput(page).hover();
@@ -61,7 +64,8 @@ test("Stop ends an endless print without newlines", async ({ page }) => {
 });
 
 test("clearing the screen and rewriting a line leave only the last text", async ({ page }) => {
-  const code = 'import os\nprint("old")\nos.system("cls")\nprint("10%", end="\\r")\nprint("\\033[32m99%")\n';
+  const code =
+    'import os\nprint("old")\nos.system("cls")\nprint("10%", end="\\r")\nprint("\\033[32m99%")\n';
 
   await runNewProject(page, code);
 
@@ -91,7 +95,8 @@ test("tapping an error in an imported file opens that file", async ({ page }) =>
 });
 
 test("a file closed before Stop at a prompt is there in the next run", async ({ page }) => {
-  const code = 'with open("log.txt", "a") as log:\n    log.write("x")\ninput(open("log.txt").read() + "? ")\n';
+  const code =
+    'with open("log.txt", "a") as log:\n    log.write("x")\ninput(open("log.txt").read() + "? ")\n';
   await runNewProject(page, code);
   await expect(getRunStatus(page)).toHaveText("Waiting for input");
   await getButton(page, "Stop").click();

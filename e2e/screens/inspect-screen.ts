@@ -30,11 +30,11 @@ async function saveScreenshots(page: Page, name: string) {
 
 async function getAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // axe reaches a frame with postMessage, which the WebView pages would take for app messages.
+    .options({ iframes: false })
     .withTags(["wcag2a", "wcag2aa", "wcag21aa", "wcag22aa"])
-    // The first rule concerns Tab-key scrolling in a browser, and the second the editor page, whose
-    // text size is a setting.
-    .disableRules(["scrollable-region-focusable", "meta-viewport"])
-    .exclude('iframe[title="Python runtime"]')
+    // This rule concerns scrolling with a browser's Tab key.
+    .disableRules(["scrollable-region-focusable"])
     .setLegacyMode()
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

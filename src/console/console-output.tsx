@@ -26,7 +26,10 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
   // Output is one point smaller than code, so that more of a traceback fits on a line.
   const fontSize = usePreferences().fontSize - 1;
   const { height: windowHeight } = useWindowDimensions();
-  const blocks = useMemo(() => groupIntoBlocks(getVisibleLines({ lines, status })), [lines, status]);
+  const blocks = useMemo(
+    () => groupIntoBlocks(getVisibleLines({ lines, status })),
+    [lines, status],
+  );
   const { heights, recordHeight } = useBlockHeights(blocks, fontSize);
   const { scrollViewRef, scrollOffset, scrollTo, trackScroll, followEnd } = useOutputScroll();
   const blockWindow = getBlockWindow(heights, scrollOffset, windowHeight);
@@ -62,8 +65,15 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
           <View style={{ height: blockWindow.heightBefore }} />
         </View>
         {blocks.slice(blockWindow.startIndex, blockWindow.endIndex).map((block) => (
-          <View key={block.id} onLayout={(event) => recordHeight(block, event.nativeEvent.layout.height)}>
-            <OutputBlockView block={block} fontSize={fontSize} onGoToLine={errorActions.onGoToLine} />
+          <View
+            key={block.id}
+            onLayout={(event) => recordHeight(block, event.nativeEvent.layout.height)}
+          >
+            <OutputBlockView
+              block={block}
+              fontSize={fontSize}
+              onGoToLine={errorActions.onGoToLine}
+            />
           </View>
         ))}
         <View style={{ height: blockWindow.heightAfter }} />

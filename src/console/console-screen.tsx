@@ -52,8 +52,16 @@ export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
             isDisabled={isIdle}
             onPress={() => void copyOutput(runs.getSession(projectId).getState().lines)}
           />
-          <IconButton icon={Eraser} label="Clear" isDisabled={isIdle} onPress={() => runs.clearOutput(projectId)} />
-          <RunButton sessionId={projectId} onRun={() => void startProjectRun(services, projectId)} />
+          <IconButton
+            icon={Eraser}
+            label="Clear"
+            isDisabled={isIdle}
+            onPress={() => runs.clearOutput(projectId)}
+          />
+          <RunButton
+            sessionId={projectId}
+            onRun={() => void startProjectRun(services, projectId)}
+          />
         </Header>
         {isIdle ? (
           <EmptyConsole projectId={projectId} />
@@ -72,7 +80,9 @@ function EmptyConsole({ projectId }: { projectId: string }): ReactNode {
   const lastRun = useStore(getRunRecords(useServices()).store, (records) =>
     records.find((record) => record.projectId === projectId),
   );
-  const lastRunText = lastRun ? `\nLast run: ${getStatusText(lastRun.status, lastRun.durationMs)}` : "";
+  const lastRunText = lastRun
+    ? `\nLast run: ${getStatusText(lastRun.status, lastRun.durationMs)}`
+    : "";
   return (
     <EmptyState
       icon={SquareTerminal}

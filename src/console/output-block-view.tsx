@@ -27,7 +27,9 @@ function UnmemoizedBlockView({ block, fontSize, onGoToLine }: OutputBlockViewPro
   }
   return (
     <View style={styles.traceback}>
-      {onGoToLine === undefined && <OutputText lines={block.lines} fontSize={fontSize} isSelectable />}
+      {onGoToLine === undefined && (
+        <OutputText lines={block.lines} fontSize={fontSize} isSelectable />
+      )}
       {onGoToLine !== undefined &&
         frames.map(({ location, lines }, index) => (
           <Pressable

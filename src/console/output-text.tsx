@@ -50,11 +50,17 @@ interface OutputTextProps {
 
 /** `lines` are of one block, so they share their default colour. */
 export function OutputText({ lines, fontSize, isSelectable = false }: OutputTextProps): ReactNode {
-  const color = lines[0]?.stream === "stdin" ? colors.text : STREAM_COLORS[lines[0]?.stream ?? "stdout"];
+  const color =
+    lines[0]?.stream === "stdin" ? colors.text : STREAM_COLORS[lines[0]?.stream ?? "stdout"];
   // A text view gives no height to an empty last line.
   const lastLineFiller = lines.at(-1)?.text === "" && " ";
   return (
-    <CodeText fontSize={fontSize} selectable={isSelectable} textBreakStrategy="simple" style={{ color }}>
+    <CodeText
+      fontSize={fontSize}
+      selectable={isSelectable}
+      textBreakStrategy="simple"
+      style={{ color }}
+    >
       {lines.map((line, index) => (
         <Fragment key={line.id}>
           {index > 0 && "\n"}

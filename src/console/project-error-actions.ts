@@ -14,4 +14,3 @@ export function returnToEditor(projectId: string, { fileName, line }: SourceLoca
     params: { projectId, file: fileName, line, request: requestCount },
   });
 }
-

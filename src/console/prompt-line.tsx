@@ -21,7 +21,12 @@ interface PromptLineProps {
 }
 
 /** Stays mounted and invisible between a run's prompts, so that the keyboard stays open. */
-export function PromptLine({ line, isAwaitingInput, isSecret, fontSize }: PromptLineProps): ReactNode {
+export function PromptLine({
+  line,
+  isAwaitingInput,
+  isSecret,
+  fontSize,
+}: PromptLineProps): ReactNode {
   const runs = getRunStore(useServices());
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");

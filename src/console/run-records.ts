@@ -39,4 +39,6 @@ export function createRunRecords(storage: Storage): StoredValue<RunRecord[]> {
   });
 }
 
-export const getRunRecords = memoizeByServices((services) => createRunRecords(getStorage(services)));
+export const getRunRecords = memoizeByServices((services) =>
+  createRunRecords(getStorage(services)),
+);

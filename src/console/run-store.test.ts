@@ -14,8 +14,15 @@ const DONE: ScriptStep = { event: "done" };
 function createFixture() {
   const runner = createFakeRunner();
   const keyValueStore = createFakeKeyValueStore();
-  const runRecords = createRunRecords(createStorage({ keyValueStore, createId: randomUUID, onProblem() {} }));
-  const runs = createRunStore({ runner, runRecords, createId: randomUUID, getTimestamp: () => new Date().toISOString() });
+  const runRecords = createRunRecords(
+    createStorage({ keyValueStore, createId: randomUUID, onProblem() {} }),
+  );
+  const runs = createRunStore({
+    runner,
+    runRecords,
+    createId: randomUUID,
+    getTimestamp: () => new Date().toISOString(),
+  });
   return {
     runs,
     getRecords: () => runRecords.store.getState(),
@@ -135,12 +142,23 @@ describe("output", () => {
 describe("run records", () => {
   test("a record holds the run's outcome", async () => {
     const { run, getRecords } = createFixture();
-    const result = { status: "error", errorType: "NameError", errorLine: 3, errorMessage: "no x" } as const;
+    const result = {
+      status: "error",
+      errorType: "NameError",
+      errorLine: 3,
+      errorMessage: "no x",
+    } as const;
 
     await run([{ event: "done", result }], { projectId: "a" });
 
     expect(getRecords()).toMatchObject([
-      { projectId: "a", status: "error", errorType: "NameError", errorLine: 3, exitMessage: "no x" },
+      {
+        projectId: "a",
+        status: "error",
+        errorType: "NameError",
+        errorLine: 3,
+        exitMessage: "no x",
+      },
     ]);
   });
 

@@ -66,8 +66,14 @@ export function createRunStore(options: RunStoreOptions): RunStore {
     return writer;
   }
 
-  function createRecordSaver(request: RunRequest): (status: RunRecord["status"], result?: RunResult) => void {
-    const identity = { id: createId(), projectId: request.projectId ?? null, startedAt: getTimestamp() };
+  function createRecordSaver(
+    request: RunRequest,
+  ): (status: RunRecord["status"], result?: RunResult) => void {
+    const identity = {
+      id: createId(),
+      projectId: request.projectId ?? null,
+      startedAt: getTimestamp(),
+    };
     return (status, result) => {
       const record: RunRecord = {
         ...identity,
@@ -135,7 +141,9 @@ export function createRunStore(options: RunStoreOptions): RunStore {
         saveRecord("awaitingInput");
       }),
       runner.subscribe("drawing", (jsonLines) => {
-        writer.publishThrottled({ drawing: appendDrawingCommands(writer.getState().drawing, jsonLines) });
+        writer.publishThrottled({
+          drawing: appendDrawingCommands(writer.getState().drawing, jsonLines),
+        });
       }),
       runner.subscribe("trace", (jsonLines) => request.onTrace?.(jsonLines)),
       runner.subscribe("dataFiles", (dataFiles) => request.onDataFiles?.(dataFiles)),

@@ -21,7 +21,11 @@ interface SessionFooterProps extends ErrorActions {
 }
 
 /** What follows a session's lines: the drawing, the input field, the status and the explanation. */
-export function SessionFooter({ session, fontSize, ...errorActions }: SessionFooterProps): ReactNode {
+export function SessionFooter({
+  session,
+  fontSize,
+  ...errorActions
+}: SessionFooterProps): ReactNode {
   const { status, lines, drawing, inputRequest, files, result } = session;
   const unfinishedLine = lines.at(-1);
   const hasOutput = lines.length > 1 || unfinishedLine?.text !== "" || drawing !== null;

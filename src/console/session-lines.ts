@@ -5,7 +5,10 @@ const MAX_INLINE_LINE_COUNT = 200;
 const MAX_INLINE_CHARACTER_COUNT = 20_000;
 
 /** Omits the unfinished line when it is empty or is drawn beside the input field. */
-export function getVisibleLines({ lines, status }: Pick<RunSession, "lines" | "status">): ConsoleLine[] {
+export function getVisibleLines({
+  lines,
+  status,
+}: Pick<RunSession, "lines" | "status">): ConsoleLine[] {
   const omitsLastLine = status === "awaitingInput" || lines.at(-1)?.text === "";
   return omitsLastLine ? lines.slice(0, -1) : lines;
 }

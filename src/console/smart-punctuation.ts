@@ -30,5 +30,7 @@ export function revertSmartPunctuation(previousText: string, text: string): stri
   if (substitution === undefined) {
     return text;
   }
-  return text.slice(0, index) + substitution.typed + text.slice(index + substitution.inserted.length);
+  return (
+    text.slice(0, index) + substitution.typed + text.slice(index + substitution.inserted.length)
+  );
 }

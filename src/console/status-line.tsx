@@ -29,7 +29,9 @@ const STATUS_ICONS = {
 export function StatusIcon({ status }: { status: RunStatus }): ReactNode {
   const iconProps = STATUS_ICONS[status];
   if (iconProps === null) {
-    return <ActivityIndicator aria-hidden color={colors.accent} size="small" style={styles.spinner} />;
+    return (
+      <ActivityIndicator aria-hidden color={colors.accent} size="small" style={styles.spinner} />
+    );
   }
   return <Icon {...iconProps} size={sizes.smallIcon} />;
 }
@@ -43,7 +45,12 @@ export function StatusLine({ status, result }: Pick<RunSession, "status" | "resu
         {getStatusText(status, result?.durationMs)}
       </Text>
       {status === "awaitingInput" && (
-        <Button label="End input" variant="ghost" size="compact" onPress={() => runs.submitInput(null)} />
+        <Button
+          label="End input"
+          variant="ghost"
+          size="compact"
+          onPress={() => runs.submitInput(null)}
+        />
       )}
     </View>
   );

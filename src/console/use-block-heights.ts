@@ -26,7 +26,10 @@ export function useBlockHeights(blocks: OutputBlock[], fontSize: number): BlockH
   const columnCount = Math.max(Math.floor((width - 2 * spacing[16]) / characterWidth), 1);
 
   function estimateHeight({ lines }: OutputBlock): number {
-    const rowCount = lines.reduce((total, { text }) => total + (Math.ceil(text.length / columnCount) || 1), 0);
+    const rowCount = lines.reduce(
+      (total, { text }) => total + (Math.ceil(text.length / columnCount) || 1),
+      0,
+    );
     return rowCount * lineHeight;
   }
 

@@ -31,7 +31,12 @@ export function BottomTabs(): ReactNode {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const selectedRouteName = state.routeNames[state.index];
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <ActiveRunBar />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {

@@ -16,9 +16,13 @@ beforeAll(async () => {
   // Hermes ships its Linux compiler for x64 only.
   const canCompile = process.platform !== "linux" || process.arch === "x64";
   await runExpo({
-    arguments: ["export", ...platformArguments, "--source-maps", "--output-dir", outputDirectory].concat(
-      canCompile ? [] : ["--no-bytecode"],
-    ),
+    arguments: [
+      "export",
+      ...platformArguments,
+      "--source-maps",
+      "--output-dir",
+      outputDirectory,
+    ].concat(canCompile ? [] : ["--no-bytecode"]),
     projectDirectory: ROOT_DIRECTORY,
     isQuiet: true,
   });
@@ -37,7 +41,9 @@ describe.each(["android", "ios"])("the %s export", (platform) => {
   });
 
   test("holds no dev or test module", () => {
-    expect(listOwnModules().filter((source: string) => /^\/?(dev|test|e2e)\/|\.test\./.test(source))).toEqual([]);
+    expect(
+      listOwnModules().filter((source: string) => /^\/?(dev|test|e2e)\/|\.test\./.test(source)),
+    ).toEqual([]);
   });
 
   test("holds the editor and runner pages as assets", () => {

@@ -32,7 +32,10 @@ beforeAll(async () => {
   for (const name of ["app.config.ts", "package.json", "assets", "plugins"]) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   }
-  symlinkSync(path.join(ROOT_DIRECTORY, "node_modules"), path.join(projectDirectory, "node_modules"));
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, "node_modules"),
+    path.join(projectDirectory, "node_modules"),
+  );
   await runExpo({ arguments: ["prebuild", "--no-install"], projectDirectory, isQuiet: true });
 });
 
@@ -43,12 +46,18 @@ test("Android's storage limit is raised", () => {
 });
 
 test("iOS backs up the projects", () => {
-  expect(readProjectFile("ios/Pynook/Info.plist")).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  expect(readProjectFile("ios/Pynook/Info.plist")).toMatch(
+    /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+  );
 });
 
 test("the storage and overlay permissions are blocked", () => {
   expect(listBlockedPermissions()).toEqual(
-    expect.arrayContaining(["READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW", "WRITE_EXTERNAL_STORAGE"]),
+    expect.arrayContaining([
+      "READ_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+      "WRITE_EXTERNAL_STORAGE",
+    ]),
   );
 });
 
@@ -58,7 +67,9 @@ test("neither the app nor a library requests an Android runtime permission", () 
     .filter((manifestPath) => existsSync(path.join(projectDirectory, manifestPath)));
   const acceptedNames = [...INSTALL_TIME_PERMISSIONS, ...listBlockedPermissions()];
 
-  const permissions = [APP_MANIFEST, ...libraryManifests].map(readProjectFile).flatMap(listPermissions);
+  const permissions = [APP_MANIFEST, ...libraryManifests]
+    .map(readProjectFile)
+    .flatMap(listPermissions);
 
   expect(permissions.filter(({ name }) => !acceptedNames.includes(name))).toEqual([]);
 });
@@ -68,5 +79,7 @@ test("iOS requests no permission in a release build", () => {
 
   // The dev client finds Metro with this key, and its build phase removes the key from a release.
   expect(usageKeys).toEqual(["NSLocalNetworkUsageDescription"]);
-  expect(readProjectFile("ios/Pynook.xcodeproj/project.pbxproj")).toContain("Strip Local Network Keys for Release");
+  expect(readProjectFile("ios/Pynook.xcodeproj/project.pbxproj")).toContain(
+    "Strip Local Network Keys for Release",
+  );
 });

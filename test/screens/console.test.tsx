@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { getPreferences } from "@/preferences/preferences-store";
 import { getProjectStore } from "@/projects/project-store";
@@ -73,7 +73,10 @@ test("acceptance check 4: the answer to a prompt reaches the program", async () 
 test("acceptance check 5: tapping an error opens the Editor at its line", async () => {
   const traceback = `  File "main.py", line 4\n    if a < b\nSyntaxError: expected ':'\n`;
   const { services } = await runProject(
-    [{ event: "stderr", payload: traceback }, { event: "done", result: { status: "error" } }],
+    [
+      { event: "stderr", payload: traceback },
+      { event: "done", result: { status: "error" } },
+    ],
     "a = 1\nb = 2\nc = 3\nif a < b\n    print(c)\n",
   );
 
@@ -84,7 +87,9 @@ test("acceptance check 5: tapping an error opens the Editor at its line", async 
 });
 
 test("acceptance check 10: the Editor accepts typing after a timeout", async () => {
-  const { services } = await runProject([{ event: "done", result: { status: "timedOut", durationMs: 30_000 } }]);
+  const { services } = await runProject([
+    { event: "done", result: { status: "timedOut", durationMs: 30_000 } },
+  ]);
   expect(getOutput().getByText("Timed out · 30.0 s")).toBeOnTheScreen();
 
   await pressButton("Go back");
@@ -156,7 +161,9 @@ test("a system line from the runner is shown", async () => {
 
 test("output is kept across runs when Clear console on run is off", async () => {
   const { services } = await runProject([PRINT_HI, DONE]);
-  getPreferences(services).update((preferences) => ({ ...preferences, clearOnRun: false }));
+  act(() =>
+    getPreferences(services).update((preferences) => ({ ...preferences, clearOnRun: false })),
+  );
 
   await pressButton("Run");
 
@@ -201,8 +208,7 @@ describe("after leaving the Console during a run", () => {
     await pressButton("Go back");
     await pressButton("Go back");
 
-    void getProjectStore(services).remove(projectId);
-    await advanceTime();
+    await act(() => getProjectStore(services).remove(projectId));
 
     expect(screen.queryByRole("button", { name: /^Open Console/ })).toBeNull();
   });

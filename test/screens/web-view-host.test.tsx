@@ -8,8 +8,9 @@ import { NativeWebViewHost } from "@/web-view/native-web-view-host";
 const PAGE_URI = "file:///cache/python.html";
 const mockNativeModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
-jest.mock("react-native-webview/src/NativeRNCWebViewModule", () => ({
-  shouldStartLoadWithLockIdentifier: (...parameters) => mockNativeModule.shouldStartLoadWithLockIdentifier(...parameters),
+jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({
+  shouldStartLoadWithLockIdentifier: (...parameters) =>
+    mockNativeModule.shouldStartLoadWithLockIdentifier(...parameters),
 }));
 
 beforeEach(() => {
@@ -48,13 +49,20 @@ test("the page gets no access to other files", async () => {
   await renderHost();
 
   const { allowFileAccessFromFileURLs, allowUniversalAccessFromFileURLs } = getNativeView().props;
-  expect([allowFileAccessFromFileURLs, allowUniversalAccessFromFileURLs]).toEqual([undefined, undefined]);
+  expect([allowFileAccessFromFileURLs, allowUniversalAccessFromFileURLs]).toEqual([
+    undefined,
+    undefined,
+  ]);
 });
 
 test("the hidden page has a size and is transparent", async () => {
   await renderHost();
 
-  expect(StyleSheet.flatten(screen.toJSON().props.style)).toMatchObject({ width: 1, height: 1, opacity: 0 });
+  expect(StyleSheet.flatten(screen.toJSON().props.style)).toMatchObject({
+    width: 1,
+    height: 1,
+    opacity: 0,
+  });
 });
 
 test("the hidden page's user agent names an iPhone on iOS alone", async () => {
@@ -95,7 +103,9 @@ test("a message from the page is delivered as text", async () => {
 test("the end of the page's process is reported", async () => {
   const { onTerminate } = await renderHost();
 
-  emitNativeEvent(Platform.select({ ios: "onContentProcessDidTerminate", android: "onRenderProcessGone" }));
+  emitNativeEvent(
+    Platform.select({ ios: "onContentProcessDidTerminate", android: "onRenderProcessGone" }),
+  );
 
   expect(onTerminate).toHaveBeenCalledTimes(1);
 });

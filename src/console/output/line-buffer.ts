@@ -108,7 +108,10 @@ export class LineBuffer {
     const lineCount = this.lines.length - (this.lines.at(-1)?.text === "" ? 1 : 0);
     let dropCount = 0;
     let remainingCharacterCount = this.characterCount;
-    while (lineCount - dropCount > MAX_LINE_COUNT || remainingCharacterCount > MAX_CHARACTER_COUNT) {
+    while (
+      lineCount - dropCount > MAX_LINE_COUNT ||
+      remainingCharacterCount > MAX_CHARACTER_COUNT
+    ) {
       remainingCharacterCount -= this.lines[dropCount]?.text.length ?? 0;
       dropCount += 1;
     }
@@ -123,7 +126,9 @@ export class LineBuffer {
       const freeLength = Math.max(MAX_LINE_LENGTH - this.cursorLine.text.length, 0);
       const splitsSurrogatePair = (text.codePointAt(freeLength - 1) ?? 0) > 0xffff;
       const splitIndex = freeLength - (splitsSurrogatePair ? 1 : 0);
-      this.setSpans(concatSpans(this.cursorLine.spans, [{ ...span, text: text.slice(0, splitIndex) }]));
+      this.setSpans(
+        concatSpans(this.cursorLine.spans, [{ ...span, text: text.slice(0, splitIndex) }]),
+      );
       text = text.slice(splitIndex);
       this.startNextLine(true);
       this.setSpans([]);

@@ -26,13 +26,17 @@ test("a change of stream starts a block", () => {
 });
 
 test("a chained traceback is one block", () => {
-  expect(createBlocks(["stderr", `${TRACEBACK}\n\nDuring handling\n\n${TRACEBACK}`])).toHaveLength(1);
+  expect(createBlocks(["stderr", `${TRACEBACK}\n\nDuring handling\n\n${TRACEBACK}`])).toHaveLength(
+    1,
+  );
 });
 
 test("each part of a traceback leads to the location above it", () => {
   const [block] = createBlocks(["stderr", TRACEBACK]);
 
-  expect(splitIntoFrames(block.lines).map(({ location, lines }) => [location, lines.length])).toEqual([
+  expect(
+    splitIntoFrames(block.lines).map(({ location, lines }) => [location, lines.length]),
+  ).toEqual([
     [{ fileName: "main.py", line: 2 }, 3],
     [{ fileName: "money.py", line: 7 }, 3],
   ]);

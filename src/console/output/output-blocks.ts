@@ -21,7 +21,12 @@ export interface TracebackFrame {
   lines: ConsoleLine[];
 }
 
-const BLOCK_KINDS = { stdout: "output", stdin: "output", stderr: "error", system: "system" } as const;
+const BLOCK_KINDS = {
+  stdout: "output",
+  stdin: "output",
+  stderr: "error",
+  system: "system",
+} as const;
 
 function continuesBlock(block: OutputBlock, line: ConsoleLine): boolean {
   const isSameKind = BLOCK_KINDS[line.stream] === block.kind;

@@ -5,7 +5,8 @@ import { LineBuffer } from "./line-buffer";
 
 const TAB_WIDTH = 8;
 // A CSI sequence, a window title sequence, a two-character escape, or one control character.
-const CONTROL_TOKEN = /(\x1b\[[0-?]*[ -/]*[@-~]|\x1b\][^\x07\x1b\n]*(?:\x07|\x1b\\)|\x1b[0-~]|[\x00-\x1f\x7f])/;
+const CONTROL_TOKEN =
+  /(\x1b\[[0-?]*[ -/]*[@-~]|\x1b\][^\x07\x1b\n]*(?:\x07|\x1b\\)|\x1b[0-~]|[\x00-\x1f\x7f])/;
 const UNFINISHED_SEQUENCE = /\x1b(?:\[[0-?]{0,32})?$/;
 
 export interface TerminalSnapshot {
