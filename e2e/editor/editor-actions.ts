@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { getButton } from "../get-button";
 
 export function getEditorFrame(page: Page) {
   return page.locator('iframe[title="Code editor"]').last().contentFrame();
@@ -42,9 +43,9 @@ export async function expectCode(page: Page, code: string) {
 
 /** Creates a project from the Workspace, and leaves its Editor open. */
 export async function createProject(page: Page, name: string, code?: string) {
-  await page.getByRole("button", { name: "New project" }).first().click();
+  await getButton(page, "New project").first().click();
   await page.getByRole("textbox", { name: "Project name" }).fill(name);
-  await page.getByRole("button", { name: "Create", exact: true }).click();
+  await getButton(page, "Create").click();
   await expect(getCodeField(page)).toBeVisible();
   if (code !== undefined) {
     await setCode(page, code);
@@ -53,9 +54,9 @@ export async function createProject(page: Page, name: string, code?: string) {
 
 /** Adds a file to the open project, and leaves it shown. */
 export async function addFile(page: Page, fileName: string, code?: string) {
-  await page.getByRole("button", { name: "Add file" }).click();
+  await getButton(page, "Add file").click();
   await page.getByRole("textbox", { name: "File name" }).fill(fileName);
-  await page.getByRole("button", { name: "Create", exact: true }).click();
+  await getButton(page, "Create").click();
   await expect(page.getByRole("tab", { name: fileName, selected: true })).toBeVisible();
   await expectCode(page, "");
   if (code !== undefined) {
@@ -64,6 +65,6 @@ export async function addFile(page: Page, fileName: string, code?: string) {
 }
 
 export async function chooseEditorMenuItem(page: Page, name: string) {
-  await page.getByRole("button", { name: "More options", exact: true }).click();
+  await getButton(page, "More options").click();
   await page.getByRole("dialog").getByRole("button", { name }).click();
 }

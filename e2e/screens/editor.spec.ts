@@ -8,6 +8,7 @@ import {
   typeCode,
 } from "../editor/editor-actions";
 import { test } from "../fixtures";
+import { getButton } from "../get-button";
 import { inspectScreen } from "./inspect-screen";
 
 const PROGRAM = `def add_tip(bill, percent):
@@ -33,13 +34,13 @@ test("editor screens", async ({ page }) => {
   await addFile(page, "money.py");
   await page.getByRole("tab", { name: "money.py" }).click();
   await inspectScreen(page, "editor-file-menu");
-  await page.getByRole("button", { name: "Close" }).click();
+  await getButton(page, "Close").click();
 
   await page.getByRole("tab", { name: "main.py" }).click();
   await setCode(page, PROGRAM);
   await inspectScreen(page, "editor");
 
-  await page.getByRole("button", { name: "More keys" }).click();
+  await getButton(page, "More keys").click();
   await typeCode(page, "p");
   await expect(editorFrame.getByRole("listbox")).toBeVisible();
   await inspectScreen(page, "editor-completion");
@@ -54,10 +55,10 @@ test("editor screens", async ({ page }) => {
   await page.getByRole("textbox", { name: "Find in this file" }).fill("bill");
   await inspectScreen(page, "editor-find");
 
-  await page.getByRole("button", { name: "More options", exact: true }).click();
+  await getButton(page, "More options").click();
   await inspectScreen(page, "editor-menu");
 
-  await page.getByRole("button", { name: "Data files" }).click();
+  await getButton(page, "Data files, None").click();
   await inspectScreen(page, "editor-no-data-files");
 });
 
@@ -68,14 +69,14 @@ test("data file screens", async ({ page }) => {
     "A project with a name that is much too long for the header",
     'open("scores.csv", "w").write("Ana,12\\nBen,9")\nopen("save.bin", "wb").write(bytes(3000))',
   );
-  await page.getByRole("button", { name: "Run", exact: true }).click();
+  await getButton(page, "Run").click();
   await expect(page.getByText(/^Finished/)).toBeVisible();
   await page.goBack();
 
   await chooseEditorMenuItem(page, "Data files, 2");
   await inspectScreen(page, "editor-data-files");
 
-  await page.getByRole("button", { name: /^scores\.csv/ }).click();
+  await getButton(page, /^scores\.csv/).click();
   await expect(page.getByRole("dialog").getByText("Ben,9")).toBeVisible();
   await inspectScreen(page, "editor-data-file");
 });

@@ -1,6 +1,13 @@
 import editorPage from "@generated/editor.html";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from "react";
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { View } from "react-native";
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,7 +44,9 @@ interface CodeEditorProps {
 export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode {
   const services = useServices();
   const session = useEditorSession(document);
-  const [isFindOpen, setIsFindOpen] = useState(false);
+  // Zero while the find bar is closed.
+  const [findRequestCount, setFindRequestCount] = useState(0);
+  const openFind = useCallback(() => setFindRequestCount((count) => count + 1), []);
   const [isFindFocused, setIsFindFocused] = useState(false);
   const bottomInset = useSafeAreaInsets().bottom;
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -50,22 +59,22 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
         return session.flush();
       },
       goToLine: (line) => session.sendInput({ type: "goToLine", line }),
-      openFind: () => setIsFindOpen(true),
+      openFind,
     }),
-    [session],
+    [session, openFind],
   );
 
   useEffect(() => {
     const shortcuts: Record<ShortcutAction, () => void> = {
       run: onRun,
-      find: () => setIsFindOpen(true),
+      find: openFind,
       save: () => void getStorage(services).flush(),
     };
     session.setShortcutListener((action) => shortcuts[action]());
-  }, [session, services, onRun]);
+  }, [session, services, onRun, openFind]);
 
   function closeFind(): void {
-    setIsFindOpen(false);
+    setFindRequestCount(0);
     setIsFindFocused(false);
     session.sendInput({ type: "command", command: "focus" });
   }
@@ -74,8 +83,13 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
   // Only the symbol bar follows the keyboard on each frame, by a transform.
   return (
     <View style={styles.fill}>
-      {isFindOpen && (
-        <FindBar session={session} onFocusChange={setIsFindFocused} onClose={closeFind} />
+      {findRequestCount > 0 && (
+        <FindBar
+          session={session}
+          requestCount={findRequestCount}
+          onFocusChange={setIsFindFocused}
+          onClose={closeFind}
+        />
       )}
       <View style={[styles.fill, { marginBottom: Math.max(0, keyboardHeight - bottomInset) }]}>
         <EditorPage session={session} />
@@ -83,9 +97,7 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
       <KeyboardStickyView offset={{ opened: Math.min(bottomInset, keyboardHeight) }}>
         <View style={[styles.barSurface, { paddingBottom: bottomInset }]}>
           {/* The keys edit the code, so they would mislead while a find field has the cursor. */}
-          {!isFindFocused && (
-            <SymbolBar onInput={session.sendInput} onFind={() => setIsFindOpen(true)} />
-          )}
+          {!isFindFocused && <SymbolBar onInput={session.sendInput} onFind={openFind} />}
         </View>
       </KeyboardStickyView>
     </View>

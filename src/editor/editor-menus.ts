@@ -45,7 +45,7 @@ export function openFileMenu(context: MenuContext): void {
   const entryItem: MenuItem = {
     label: "Make entry file",
     icon: Play,
-    detail: "Run starts here",
+    detail: "Run will start here",
     onPress: () => makeEntryFile(projects, project, file),
   };
   openMenu({

@@ -2,7 +2,7 @@ import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Pressable, TextInput, View, type TextInputProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
@@ -20,6 +20,8 @@ import { useIsLandscape } from "./use-is-landscape";
 
 interface FindBarProps {
   session: EditorSession;
+  /** Each new value focuses the find field. */
+  requestCount: number;
   onFocusChange: (isFocused: boolean) => void;
   onClose: () => void;
 }
@@ -31,13 +33,21 @@ function describeMatches({ count, selectedNumber }: SearchMatches): string {
   return selectedNumber === null ? `${count} found` : `${selectedNumber} of ${count}`;
 }
 
-export function FindBar({ session, onFocusChange, onClose }: FindBarProps): ReactNode {
+export function FindBar({
+  session,
+  requestCount,
+  onFocusChange,
+  onClose,
+}: FindBarProps): ReactNode {
   const [text, setText] = useState("");
   const [replacement, setReplacement] = useState("");
   const [isCaseSensitive, setIsCaseSensitive] = useState(false);
   const matches = useStore(session.state, (state) => (text === "" ? null : state.matches));
   const hasNoMatch = matches === null || matches.count === 0;
   const isLandscape = useIsLandscape();
+  const findFieldRef = useRef<TextInput>(null);
+
+  useEffect(() => findFieldRef.current?.focus(), [requestCount]);
 
   useEffect(() => {
     session.setSearch({ text, replacement, isCaseSensitive });
@@ -66,7 +76,7 @@ export function FindBar({ session, onFocusChange, onClose }: FindBarProps): Reac
             {...fieldProps}
             aria-label="Find in this file"
             placeholder="Find"
-            autoFocus
+            ref={findFieldRef}
             enterKeyHint="search"
             value={text}
             onChangeText={(nextText) => setText(revertSmartPunctuation(text, nextText))}
@@ -165,6 +175,7 @@ const styles = StyleSheet.create(({ fontSizes, radii, sizes, spacing, tintSurfac
     paddingVertical: 0,
     paddingLeft: spacing[12],
     paddingRight: spacing[4],
+    outlineStyle: "solid",
     outlineWidth: 0,
     color: colors.text,
     fontSize: fontSizes.code,

@@ -47,7 +47,11 @@ export const editingExtensions: Extension = [
   highlightActiveLineGutter(),
   // Code copied from a web page often has no-break spaces, which Python rejects.
   highlightSpecialChars({ addSpecialChars: /\u00a0/ }),
-  indentationMarkers({ highlightActiveBlock: false, colors: { dark: colors.secondary } }),
+  indentationMarkers({
+    highlightActiveBlock: false,
+    markerType: "codeOnly",
+    colors: { dark: colors.secondary },
+  }),
   history(),
   literalInput,
   tripleQuoteInput,

@@ -1,25 +1,7 @@
 import type { Extension } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
+import { revertSmartPunctuation } from "@/console/smart-punctuation";
 import { insertSymbol } from "./commands";
-
-const TYPED_CHARACTERS = new Map([
-  ["‘", "'"],
-  ["’", "'"],
-  ["‚", "'"],
-  ["“", '"'],
-  ["”", '"'],
-  ["„", '"'],
-  ["\u00a0", " "],
-  [". ", "  "],
-]);
-
-/** Returns the keys that the user pressed when the keyboard replaced `replacedText` by `text`. */
-function restoreTypedCharacters(text: string, replacedText: string): string {
-  if (text === "—" && replacedText === "-") {
-    return "--";
-  }
-  return TYPED_CHARACTERS.get(text) ?? text;
-}
 
 /**
  * CodeMirror asks the keyboard for no autocorrection, capitals or smart punctuation. This undoes
@@ -34,7 +16,9 @@ export const literalInput: Extension = [
     if (view.composing) {
       return false;
     }
-    const typedText = restoreTypedCharacters(text, view.state.sliceDoc(from, to));
+    // The inner call matches a substitution of earlier keys, the outer one a key over a selection.
+    const replacedText = view.state.sliceDoc(from, to);
+    const typedText = revertSmartPunctuation("", revertSmartPunctuation(replacedText, text));
     if (typedText === text) {
       return false;
     }

@@ -9,12 +9,6 @@ import { resolveSyntaxCheck } from "./syntax-marks";
 const documents = createDocumentViews(document.body);
 const { view } = documents;
 
-/** CodeMirror defers reading some keyboard input, such as Enter on Android, to the next frame. */
-function confirmFlush(requestId: number): void {
-  const schedule = document.hidden ? queueMicrotask : requestAnimationFrame;
-  schedule(() => sendMessage({ type: "flushed", requestId }));
-}
-
 function handleMessage(message: AppMessage): void {
   switch (message.type) {
     case "configure":
@@ -36,7 +30,7 @@ function handleMessage(message: AppMessage): void {
     case "syntaxChecked":
       return resolveSyntaxCheck(message.requestId, message.problem);
     case "flush":
-      return confirmFlush(message.requestId);
+      return sendMessage({ type: "flushed", requestId: message.requestId });
   }
 }
 

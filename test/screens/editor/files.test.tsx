@@ -177,12 +177,11 @@ test("a deleted project shows the not-found screen", async () => {
 });
 
 test("an unreadable project opens on Try again", async () => {
-  const { app, page, services, projectId } = await openEditor();
+  const { app, services, projectId } = await openEditor();
   app.unmount();
   const keyValueStore = createFakeKeyValueStore(services.keyValueStore.items);
   keyValueStore.isReadFailing = (key) => key.includes(projectId);
-  const nextServices = createFakeServices({ keyValueStore, WebViewHost: page.WebViewHost });
-  await renderApp(nextServices, `/project/${projectId}`);
+  await renderApp(createFakeServices({ keyValueStore }), `/project/${projectId}`);
 
   keyValueStore.isReadFailing = () => false;
   await pressButton("Try again");

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createFakeEditorPage } from "@test/fakes/editor-page";
 import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { createFakeServices } from "@test/fakes/services";
 import { pressButton } from "@test/press-button";
+import { getValue, saveProjects } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 import type { ProjectDraft } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
-import { getStorage } from "@/storage/storage";
 
 const TWO_FILES = [
   { fileName: "main.py", content: "a = 1\nb = 2\nc = 3" },
@@ -15,12 +14,9 @@ const TWO_FILES = [
 
 /** Saves a project named "Tips" and starts the app at its Editor. */
 export async function openEditor(draft: Partial<ProjectDraft> = {}, query = "") {
-  const page = createFakeEditorPage();
-  const services = createFakeServices({ WebViewHost: page.WebViewHost });
-  const projects = getProjectStore(services);
-  await projects.load();
-  const projectId = projects.create({ name: "Tips", files: TWO_FILES, ...draft }).id;
-  await getStorage(services).flush();
+  const saved = await saveProjects([{ name: "Tips", files: TWO_FILES, ...draft }]);
+  const [projectId] = saved.projectIds;
+  const services = createFakeServices({ keyValueStore: saved.keyValueStore });
   const app = await renderApp(services, `/project/${projectId}${query}`);
   // An edit must have a later timestamp than the project's creation.
   await advanceTime(1);
@@ -28,11 +24,7 @@ export async function openEditor(draft: Partial<ProjectDraft> = {}, query = "") 
   /** Reads the project as the next launch would if the process ended now. */
   async function readSavedProject() {
     const keyValueStore = createFakeKeyValueStore(services.keyValueStore.items);
-    const outcome = await getProjectStore(createFakeServices({ keyValueStore })).read(projectId);
-    if (!outcome.isOk) {
-      throw new Error(outcome.message);
-    }
-    return outcome.value;
+    return getValue(await getProjectStore(createFakeServices({ keyValueStore })).read(projectId));
   }
 
   async function readSavedContents() {
@@ -40,7 +32,14 @@ export async function openEditor(draft: Partial<ProjectDraft> = {}, query = "") 
     return Object.fromEntries(files.map(({ fileName, content }) => [fileName, content]));
   }
 
-  return { app, page, services, projectId, readSavedProject, readSavedContents };
+  return {
+    app,
+    page: services.editorPage,
+    services,
+    projectId,
+    readSavedProject,
+    readSavedContents,
+  };
 }
 
 export async function pressTab(name: string | RegExp) {
