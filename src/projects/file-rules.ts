@@ -2,8 +2,6 @@ import type { Project } from "./project";
 
 export const MAX_FILE_COUNT = 20;
 export const MAX_FILE_BYTES = 200 * 1024;
-export const MAX_DATA_FILE_COUNT = 20;
-export const MAX_DATA_FILE_BYTES = 1024 * 1024;
 const FILE_NAME_PATTERN = /^[A-Za-z_][A-Za-z0-9_]*\.py$/;
 /** Leaves room under the 255-byte limit of file systems, which a shared file must meet. */
 const MAX_FILE_NAME_LENGTH = 100;

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { MAX_DATA_FILE_BYTES, MAX_FILE_BYTES } from "@/projects/file-rules";
+import { MAX_FILE_BYTES } from "@/projects/file-rules";
+import { MAX_DATA_FILE_BYTES } from "@/runner/data-file-limits";
 import { getContentKey, getProjectKey, storageKeys } from "@/storage/keys";
 import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { getValue, launchProjects, toContents, toFiles } from "@test/project-fixtures";

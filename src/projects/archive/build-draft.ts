@@ -1,11 +1,6 @@
 import { fromByteArray } from "base64-js";
-import {
-  MAX_DATA_FILE_BYTES,
-  MAX_DATA_FILE_COUNT,
-  MAX_FILE_BYTES,
-  MAX_FILE_COUNT,
-  toValidFileName,
-} from "@/projects/file-rules";
+import { MAX_FILE_BYTES, MAX_FILE_COUNT, toValidFileName } from "@/projects/file-rules";
+import { MAX_DATA_FILE_BYTES, MAX_DATA_FILE_COUNT } from "@/runner/data-file-limits";
 import { DEFAULT_ENTRY_FILE_NAME, type ProjectDraft } from "@/projects/project";
 import type { ProgramDataFile, ProgramFile } from "@/runner/python-runner";
 import { ImportError } from "./import-error";

@@ -1,5 +1,5 @@
 import type { PickedFile } from "@/file-transfer/file-transfer";
-import { MAX_DATA_FILE_BYTES } from "@/projects/file-rules";
+import { MAX_DATA_FILE_BYTES } from "@/runner/data-file-limits";
 import {
   buildDraft,
   PYTHON_EXTENSION_PATTERN,
