@@ -1,4 +1,4 @@
-import Square from "lucide-react-native/icons/square";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { getProjectStore } from "@/projects/project-store";
 import { useServices } from "@/services/services-context";
+import { colors } from "@/styles/tokens";
 import { openConsole } from "./run-project";
 import { getRunStore } from "./run-store";
 import { StatusIcon } from "./status-line";
@@ -44,12 +45,17 @@ function ProjectRunBar({ projectId }: { projectId: string }): ReactNode {
           Console
         </Text>
       </Pressable>
-      <IconButton icon={Square} label="Stop program" onPress={getRunStore(services).stop} />
+      <IconButton
+        icon={CircleStop}
+        color={colors.text}
+        label="Stop program"
+        onPress={getRunStore(services).stop}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ colors, spacing }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   bar: { flexDirection: "row", paddingRight: spacing[4], backgroundColor: colors.input },
   link: {
     flex: 1,

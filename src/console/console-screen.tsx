@@ -15,7 +15,7 @@ import { useOpenProject } from "@/projects/use-open-project";
 import { useServices } from "@/services/services-context";
 import { ConsoleOutput } from "./console-output";
 import { type ConsoleLine, joinLines } from "./output/console-line";
-import { returnToEditor } from "./project-error-actions";
+import { applyFixToProject, returnToEditor } from "./project-error-actions";
 import { RunButton } from "./run-button";
 import { startProjectRun } from "./run-project";
 import { getRunRecords } from "./run-records";
@@ -69,6 +69,7 @@ export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
           <ConsoleOutput
             sessionId={projectId}
             onGoToLine={(location) => returnToEditor(projectId, location)}
+            onApplyFix={(fix) => applyFixToProject(services, projectId, fix)}
           />
         )}
       </Screen>

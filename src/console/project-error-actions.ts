@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { applyFix, type Fix } from "@/explanations/fix";
 import { getProjectStore } from "@/projects/project-store";
 import type { Services } from "@/services/services";
 import type { SourceLocation } from "./output/output-blocks";
@@ -13,4 +14,18 @@ export function returnToEditor(projectId: string, { fileName, line }: SourceLoca
     pathname: "/project/[projectId]",
     params: { projectId, file: fileName, line, request: requestCount },
   });
+}
+
+/** Returns false when the file or the line has changed since the run. */
+export function applyFixToProject(services: Services, projectId: string, fix: Fix): boolean {
+  const projects = getProjectStore(services);
+  const file = projects
+    .getProject(projectId)
+    ?.files.find(({ fileName }) => fileName === fix.fileName);
+  const fixedContent = file ? applyFix(fix, file.content) : null;
+  return (
+    file !== undefined &&
+    fixedContent !== null &&
+    projects.editFile(projectId, file.id, fixedContent).isOk
+  );
 }

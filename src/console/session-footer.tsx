@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { DrawingView } from "@/drawing/drawing-view";
+import { ExplanationCard } from "@/explanations/explanation-card";
 import type { Fix } from "@/explanations/fix";
 import type { SourceLocation } from "./output/output-blocks";
 import { SystemLine } from "./output-block-view";
@@ -48,6 +49,7 @@ export function SessionFooter({
         <SystemLine text="No output. Use print() to show something here." />
       )}
       <StatusLine status={status} result={result} />
+      {result !== null && <ExplanationCard files={files} result={result} {...errorActions} />}
     </View>
   );
 }
