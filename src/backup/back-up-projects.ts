@@ -1,10 +1,9 @@
 import { showToast } from "@/components/ui/toast-store";
 import { getProgress } from "@/learn/progress-store";
 import { BYTES_PER_MB, MAX_BACKUP_MB } from "@/projects/archive/manifest";
-import { writeArchive, ZIP_MIME_TYPE } from "@/projects/archive/write-archive";
 import type { Project } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
-import { shareFile } from "@/projects/share-project";
+import { shareArchive } from "@/projects/share-project";
 import { showNotice } from "@/projects/show-notice";
 import type { Services } from "@/services/services";
 
@@ -55,7 +54,5 @@ export async function backUpProjects(services: Services): Promise<void> {
     await showNotice("Left out of this backup", omissions);
   }
   const fileName = `pynook-backup-${formatLocalDate(new Date())}.zip`;
-  await shareFile(services, { fileName, mimeType: ZIP_MIME_TYPE }, () =>
-    writeArchive(projects, progress.store.getState()),
-  );
+  await shareArchive(services, fileName, projects, progress.store.getState());
 }

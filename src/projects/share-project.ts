@@ -3,35 +3,43 @@ import { showToast } from "@/components/ui/toast-store";
 import type { OutgoingFile } from "@/file-transfer/file-transfer";
 import type { ProgramFile } from "@/runner/python-runner";
 import type { Services } from "@/services/services";
-import { toPortableName, writeArchive, ZIP_MIME_TYPE } from "./archive/write-archive";
+import { toPortableName, writeArchive } from "./archive/write-archive";
+import type { Project } from "./project";
 import { getProjectStore } from "./project-store";
 
-/** Opens the system share sheet, and shows a toast if that or `createBytes` fails. */
-export async function shareFile(
-  services: Services,
-  file: Omit<OutgoingFile, "bytes">,
-  createBytes: () => Uint8Array,
-): Promise<void> {
-  try {
-    await services.fileTransfer.shareFile({ ...file, bytes: createBytes() });
-  } catch {
-    showToast(`Couldn't share ${file.fileName}. Check that your phone has free space.`, "error");
-  }
+function showShareFailure(fileName: string): void {
+  showToast(`Couldn't share ${fileName}. Check that your phone has free space.`, "error");
+}
+
+/** Opens the system share sheet, and shows a toast if that fails. */
+export function shareFile(services: Services, file: OutgoingFile): Promise<void> {
+  return services.fileTransfer.shareFile(file).catch(() => showShareFailure(file.fileName));
 }
 
 export function shareSourceFile(services: Services, file: ProgramFile): Promise<void> {
   const { fileName, content } = file;
-  return shareFile(services, { fileName, mimeType: "text/x-python" }, () => strToU8(content));
+  return shareFile(services, { fileName, mimeType: "text/x-python", bytes: strToU8(content) });
+}
+
+export async function shareArchive(
+  services: Services,
+  fileName: string,
+  projects: Project[],
+  progress?: unknown,
+): Promise<void> {
+  try {
+    const bytes = writeArchive(projects, progress);
+    await services.fileTransfer.shareFile({ fileName, mimeType: "application/zip", bytes });
+  } catch {
+    showShareFailure(fileName);
+  }
 }
 
 export async function shareProject(services: Services, projectId: string): Promise<void> {
   const project = await getProjectStore(services).read(projectId);
-  if (!project.isOk) {
+  if (project.isOk) {
+    await shareArchive(services, `${toPortableName(project.value.name)}.zip`, [project.value]);
+  } else {
     showToast(project.message, "error");
-    return;
   }
-  const fileName = `${toPortableName(project.value.name)}.zip`;
-  await shareFile(services, { fileName, mimeType: ZIP_MIME_TYPE }, () =>
-    writeArchive([project.value]),
-  );
 }

@@ -4,8 +4,6 @@ import { getEntryFile, projectDetailsSchema, type Project } from "@/projects/pro
 import { createUniqueName } from "@/projects/project-name";
 import { MANIFEST_FILE_NAME, MANIFEST_VERSION, type Manifest } from "./manifest";
 
-export const ZIP_MIME_TYPE = "application/zip";
-
 /** Replaces what Windows forbids in a file name or Android in a file URI. */
 export function toPortableName(name: string): string {
   const portableName = name
