@@ -6,7 +6,7 @@ export interface FileNode {
   mode: number;
   usedBytes: number;
   /** A file's bytes, or a directory's entries. Absent for links and devices. */
-  contents?: Uint8Array | Record<string, FileNode>;
+  contents?: Int8Array | Uint8Array | Record<string, FileNode>;
   stream_ops: StreamOperations;
 }
 
@@ -66,6 +66,8 @@ export interface EmscriptenModule {
   };
   ENV: Record<string, string>;
   ERRNO_CODES: Record<"ENOSPC" | "EACCES" | "EINVAL", number>;
+  wasmTable: WebAssembly.Table;
+  ___stack_pointer: WebAssembly.Global;
   addFunction(callback: object, signature: string): Pointer;
   growMemory(byteLength: number): number | undefined;
   stackSave(): Pointer;
@@ -75,6 +77,7 @@ export interface EmscriptenModule {
   _Py_EMSCRIPTEN_SIGNAL_HANDLING: Pointer;
   _PyOS_ReadlineFunctionPointer: Pointer;
   _PyExc_EOFError: Pointer;
+  _PyExc_MemoryError: Pointer;
   __Py_NoneStruct: Pointer;
   _main(argumentCount: number, argumentVector: Pointer): number;
   _run_main(): number;
@@ -83,6 +86,7 @@ export interface EmscriptenModule {
   _emscripten_stack_get_base(): Pointer;
   _emscripten_stack_get_end(): Pointer;
   _fopen(path: Pointer, mode: Pointer): Pointer;
+  _Py_DecRef(object: Pointer): void;
   _Py_FinalizeEx(): number;
   _PyErr_GetRaisedException(): Pointer;
   _PyErr_SetString(type: Pointer, message: Pointer): void;
@@ -94,6 +98,11 @@ export interface EmscriptenModule {
   _PyModule_GetDict(module: Pointer): Pointer;
   _PyObject_CallOneArg(callable: Pointer, argument: Pointer): Pointer;
   _PyRun_FileExFlags(...fileArguments: number[]): Pointer;
+  _PyThread_get_thread_ident(): number;
+  _PyThreadState_GetUnchecked(): Pointer;
+  _PyThreadState_SetAsyncExc(threadId: number, exceptionType: Pointer): number;
+  _PyType_GetSlot(type: Pointer, slot: number): number;
+  _PyUnstable_ThreadState_SetStackProtection(state: Pointer, start: Pointer, size: number): number;
   _PyUnicode_AsUTF8(text: Pointer): Pointer;
   _PyUnicode_FromString(text: Pointer): Pointer;
 }
@@ -106,7 +115,7 @@ export interface WasmImports extends WebAssembly.ModuleImports {
 export interface ModuleSettings extends Partial<EmscriptenModule> {
   API: object;
   noInitialRun: boolean;
-  preRun: (() => void)[];
+  preRun: ((module: EmscriptenModule) => void)[];
   thisProgram: string;
   print: (text: string) => void;
   printErr: (text: string) => void;

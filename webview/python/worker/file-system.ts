@@ -69,7 +69,7 @@ export function listNodes(directory: FileNode): Map<string, FileNode> {
   const nodes = new Map([["", directory]]);
   // A Map's iterator also visits the entries that are added while it runs.
   for (const [path, { contents }] of nodes) {
-    if (contents !== undefined && !(contents instanceof Uint8Array)) {
+    if (contents !== undefined && !ArrayBuffer.isView(contents)) {
       for (const [name, node] of Object.entries(contents)) {
         nodes.set(path === "" ? name : `${path}/${name}`, node);
       }

@@ -2,8 +2,9 @@ import createPyodideModule from "pyodide/pyodide.asm.mjs";
 import type { Failure } from "@/runner/page-protocol";
 import type { SyntaxProblem } from "@/runner/python-runner";
 import { createBlockedImports } from "../patches/blocked-imports";
+import { narrowStackGuard, wrapDeallocators } from "../patches/deep-deallocation";
 import { limitFileStorage } from "../patches/file-storage-limit";
-import { HEAP_LIMIT_BYTES, resizeHeap } from "../patches/heap-limit";
+import { HeapLimit } from "../patches/heap-limit";
 import { executeSystemCommand } from "../patches/system-command";
 import type { BootMessage } from "../worker-protocol";
 import type { EmscriptenModule, Pointer, WasmImports } from "./emscripten";
@@ -12,8 +13,7 @@ import { restoreSnapshot, takeSnapshot } from "./heap-snapshot";
 import { ProgramExit, SILENT_HOST, type ProgramHost } from "./program-host";
 import { Terminal } from "./terminal";
 
-/** Lets a MemoryError be reported while the program's data still fills the heap. */
-const REPORTING_HEADROOM_BYTES = 32 * 1024 * 1024;
+const SESSION_MODULE = "_pynook.session";
 const PY_FILE_INPUT = 257;
 
 const BOOT_ARGUMENTS = ["python", "-u", "-B", `${PROJECT_DIRECTORY}/main.py`];
@@ -37,7 +37,7 @@ type BlockingFunction = (...values: number[]) => number | Promise<number>;
  */
 export class Interpreter {
   private terminal: Terminal;
-  private heapLimitBytes = HEAP_LIMIT_BYTES;
+  private readonly heapLimit: HeapLimit;
   snapshot: Uint8Array = new Uint8Array();
 
   private constructor(
@@ -45,13 +45,14 @@ export class Interpreter {
     private readonly boot: BootMessage,
   ) {
     this.terminal = new Terminal(module, SILENT_HOST);
+    this.heapLimit = new HeapLimit(module);
   }
 
   static async create(boot: BootMessage): Promise<Interpreter> {
     const module = await createPyodideModule({
       API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
       noInitialRun: true,
-      preRun: [],
+      preRun: [({ ENV }) => Object.assign(ENV, ENVIRONMENT)],
       thisProgram: "/bin/python",
       print() {},
       printErr() {},
@@ -91,8 +92,7 @@ export class Interpreter {
         ),
       ),
       emscripten_resize_heap(requestedBytes: number): boolean {
-        const { module, heapLimitBytes } = getInterpreter();
-        return resizeHeap(module, requestedBytes >>> 0, heapLimitBytes);
+        return getInterpreter().heapLimit.resizeHeap(requestedBytes >>> 0);
       },
       _emscripten_system(command: Pointer): number {
         const { module, terminal } = getInterpreter();
@@ -112,7 +112,7 @@ export class Interpreter {
   }
 
   restoreHeap(): void {
-    this.heapLimitBytes = HEAP_LIMIT_BYTES;
+    this.heapLimit.reset();
     restoreSnapshot(this.module, this.snapshot);
   }
 
@@ -126,14 +126,16 @@ export class Interpreter {
   async runProgram(entry: string, isTraced: boolean): Promise<Failure | null> {
     const { module } = this;
     // The program may replace sys.modules or __import__, so these are resolved before it runs.
-    const finishRun = this.getSessionFunction("finish_run");
-    const finishOverflowedRun = this.getSessionFunction("finish_overflowed_run");
-    await this.callPython(this.getSessionFunction("prepare_run"), this.toJson({ entry, isTraced }));
+    const finishRun = this.importAttribute(SESSION_MODULE, "finish_run");
+    const finishOverflowedRun = this.importAttribute(SESSION_MODULE, "finish_overflowed_run");
+    await this.callPython(this.importAttribute(SESSION_MODULE, "prepare_run"), this.toJson({ entry, isTraced }));
     try {
       await this.executeFile(`${PROJECT_DIRECTORY}/${entry}`);
-      this.heapLimitBytes += REPORTING_HEADROOM_BYTES;
+      this.heapLimit.allowReporting();
       const error = module._PyErr_GetRaisedException() || module.__Py_NoneStruct;
       const outcome = this.fromJson<Failure | null>(await this.callPython(finishRun, error));
+      // The traceback keeps the program's objects alive, and with them its open files.
+      module._Py_DecRef(error);
       // Runs atexit handlers and finalisers, and closes the files that are still open.
       await this.enter(module._Py_FinalizeEx);
       return outcome;
@@ -143,12 +145,13 @@ export class Interpreter {
         throw error;
       }
       module._PyGILState_Ensure();
+      this.heapLimit.allowReporting();
       return this.fromJson(await this.callPython(finishOverflowedRun, module.__Py_NoneStruct));
     }
   }
 
   async checkSyntax(source: string): Promise<SyntaxProblem | null> {
-    const checkSyntax = this.getSessionFunction("check_syntax");
+    const checkSyntax = this.importAttribute(SESSION_MODULE, "check_syntax");
     return this.fromJson(await this.callPython(checkSyntax, this.toJson(source)));
   }
 
@@ -160,14 +163,17 @@ export class Interpreter {
       makeBlocking(boot, (_input, _output, prompt = 0) => this.terminal.readPromptedLine(prompt)),
       "iiii",
     );
-    if (boot.snapshot !== null) {
-      this.snapshot = boot.snapshot;
-      return this.reset();
-    }
+    this.snapshot = boot.snapshot ?? (await this.startPython(readline));
+    this.reset();
+    wrapDeallocators(module, (moduleName, name) => this.importAttribute(moduleName, name));
+    this.restoreHeap();
+  }
 
+  /** Starts CPython, imports the runtime's modules, and resolves with the snapshot. */
+  private async startPython(readline: Pointer): Promise<Uint8Array> {
+    const { module } = this;
     this.attachHost(SILENT_HOST);
     writeProjectFile(module, "main.py", new TextEncoder().encode(BOOT_SCRIPT));
-    Object.assign(module.ENV, ENVIRONMENT);
     const argumentPointers = [...BOOT_ARGUMENTS.map((text) => module.stringToNewUTF8(text)), 0];
     const argumentVector = module._malloc(argumentPointers.length * 4);
     module.HEAPU32.set(argumentPointers, argumentVector / 4);
@@ -179,8 +185,8 @@ export class Interpreter {
     }
     module.HEAPU32[module._PyOS_ReadlineFunctionPointer / 4] = readline;
     module.HEAPU8[module._Py_EMSCRIPTEN_SIGNAL_HANDLING] = 1;
-    this.snapshot = takeSnapshot(module);
-    this.reset();
+    narrowStackGuard(module);
+    return takeSnapshot(module);
   }
 
   /** Runs the file from C, so that no frame of the runtime lies below the program's. */
@@ -212,10 +218,9 @@ export class Interpreter {
     return (isSuspendable ? WebAssembly.promising(wasmFunction) : wasmFunction)(...values);
   }
 
-  private getSessionFunction(name: string): Pointer {
-    const { module } = this;
-    const moduleName = module.stringToNewUTF8("_pynook.session");
-    return module._PyImport_ImportModuleAttrString(moduleName, module.stringToNewUTF8(name));
+  private importAttribute(moduleName: string, name: string): Pointer {
+    const { stringToNewUTF8, _PyImport_ImportModuleAttrString } = this.module;
+    return _PyImport_ImportModuleAttrString(stringToNewUTF8(moduleName), stringToNewUTF8(name));
   }
 
   private async callPython(callable: Pointer, argument: Pointer): Promise<Pointer> {

@@ -9,9 +9,9 @@ import {
 import type { EmscriptenModule, FileNode, FileStream } from "./emscripten";
 import { listNodes, PROJECT_DIRECTORY, writeProjectFile } from "./file-system";
 
-function copyContent(node: FileNode): Uint8Array | null {
-  const length = Math.min(node.usedBytes, MAX_DATA_FILE_BYTES + 1);
-  return node.contents instanceof Uint8Array ? node.contents.slice(0, length) : null;
+function copyContent({ contents, usedBytes }: FileNode): Uint8Array | null {
+  const length = Math.min(usedBytes, MAX_DATA_FILE_BYTES + 1);
+  return ArrayBuffer.isView(contents) ? new Uint8Array(contents.subarray(0, length)) : null;
 }
 
 /** Writes a run's files, and reports how the program changes them. */
@@ -107,7 +107,7 @@ export class ProjectDirectory {
     const prefix = `${PROJECT_DIRECTORY.slice(1)}/`;
     const files = new Map<string, ObservedFile>();
     for (const [path, node] of root === null ? [] : listNodes(root)) {
-      if (!path.startsWith(prefix) || !(node.contents instanceof Uint8Array)) {
+      if (!path.startsWith(prefix) || !ArrayBuffer.isView(node.contents)) {
         continue;
       }
       const isOpenForWriting = openNodes.has(node);

@@ -2,12 +2,16 @@
 
 import sys
 import traceback
+from collections import deque
 from contextlib import suppress
 from types import CodeType, TracebackType
+from typing import Any
 
 from _pynook.layout import PROJECT_PREFIX, RUNTIME_PREFIX
 
 MAX_MESSAGE_LENGTH = 10_000
+# CPython prints this many entries at most.
+MAX_TRACEBACK_LENGTH = 1000
 
 
 def _is_runtime_code(code: CodeType) -> bool:
@@ -16,11 +20,13 @@ def _is_runtime_code(code: CodeType) -> bool:
     return is_cache_wrapper or code.co_filename.startswith(RUNTIME_PREFIX)
 
 
-def _list_entries(error: BaseException) -> list[TracebackType]:
-    entries: list[TracebackType] = []
+def _list_entries(error: BaseException) -> deque[TracebackType]:
+    """Return the innermost traceback entries that are not the runtime's, outermost first."""
+    entries: deque[TracebackType] = deque(maxlen=MAX_TRACEBACK_LENGTH)
     entry = error.__traceback__
     while entry is not None:
-        entries.append(entry)
+        if not _is_runtime_code(entry.tb_frame.f_code):
+            entries.append(entry)
         entry = entry.tb_next
     return entries
 
@@ -36,18 +42,34 @@ def remove_runtime_frames(error: BaseException) -> None:
         visited_ids.add(id(current))
         head = None
         for entry in reversed(_list_entries(current)):
-            if not _is_runtime_code(entry.tb_frame.f_code):
-                head = TracebackType(head, entry.tb_frame, entry.tb_lasti, entry.tb_lineno or 0)
+            head = TracebackType(head, entry.tb_frame, entry.tb_lasti, entry.tb_lineno or 0)
         BaseException.with_traceback(current, head)
         pending += [current.__cause__, current.__context__]
         if isinstance(current, BaseExceptionGroup):
             pending += current.exceptions
 
 
+class MemoizingStackSummary(traceback.StackSummary):
+    """Formats a repeated frame once. Placing carets parses the line, which is slow 1,000 times."""
+
+    def __init__(self, frames: traceback.StackSummary) -> None:
+        super().__init__(frames)
+        self._texts: dict[tuple[object, ...], str] = {}
+
+    def format_frame_summary(self, frame_summary: traceback.FrameSummary, **options: Any) -> str:
+        frame = frame_summary
+        key = (frame.filename, frame.name, frame.lineno, frame.colno, frame.end_colno)
+        if key not in self._texts:
+            self._texts[key] = super().format_frame_summary(frame, **options)
+        return self._texts[key]
+
+
 def _format_failure(error: BaseException) -> str:
     if isinstance(error, SystemExit):
         return "" if isinstance(error.code, int) else f"{error.code}\n"
-    return "".join(traceback.format_exception(error)).replace(f'File "{PROJECT_PREFIX}', 'File "')
+    summary = traceback.TracebackException.from_exception(error, compact=True)
+    summary.stack = MemoizingStackSummary(summary.stack)
+    return "".join(summary.format()).replace(f'File "{PROJECT_PREFIX}', 'File "')
 
 
 def print_failure(error: BaseException) -> None:
