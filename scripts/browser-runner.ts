@@ -1,5 +1,6 @@
 import {
   chromium,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -26,12 +27,12 @@ export interface BrowserRunner {
 const BRIDGE_SCRIPT =
   "window.ReactNativeWebView = { postMessage: (text) => void sendToNode(text) }";
 
-/** Drives the built Python page in headless Chromium with the app's own runner. */
-export async function launchBrowserRunner(
+/** Drives the built Python page, in a new context of `browser`, with the app's own runner. */
+export async function openBrowserRunner(
+  browser: Browser,
   options: BrowserRunnerOptions = {},
 ): Promise<BrowserRunner> {
   const location = await locatePage(options.channel);
-  const browser = await chromium.launch(getChromiumLaunchOptions());
   const context = await browser.newContext(options.contextOptions);
   let currentPage: Page | null = null;
 
@@ -68,8 +69,21 @@ export async function launchBrowserRunner(
     context,
     async close() {
       runner.stop();
-      await browser.close();
+      await context.close();
       location.close();
+    },
+  };
+}
+
+/** The same as `openBrowserRunner`, in a headless Chromium of its own. */
+export async function launchBrowserRunner(options?: BrowserRunnerOptions): Promise<BrowserRunner> {
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const browserRunner = await openBrowserRunner(browser, options);
+  return {
+    ...browserRunner,
+    async close() {
+      await browserRunner.close();
+      await browser.close();
     },
   };
 }

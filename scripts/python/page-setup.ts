@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { createServer } from "node:http";
 import { pathToFileURL } from "node:url";
 import type { InputChannelName } from "../../webview/python/worker-protocol";
+import { startLocalServer, type LocalServer } from "../local-server";
 import { PYTHON_PAGE_PATH } from "./python-page";
 
 export const INPUT_CHANNEL_NAMES = ["shared-buffer", "jspi", "replay"] as const;
@@ -20,18 +20,13 @@ export const REMOVE_BLOCKING_FEATURES_SCRIPT = `{
     createObjectURL(new Blob([${JSON.stringify(REMOVE_FEATURES)}, blob], { type: blob.type }));
 }`;
 
-export interface PageLocation {
-  url: string;
-  close: () => void;
-}
-
 /** Only `shared-buffer` needs a server, for the headers that make a page cross-origin isolated. */
-export async function locatePage(channel: InputChannelName | undefined): Promise<PageLocation> {
+export async function locatePage(channel: InputChannelName | undefined): Promise<LocalServer> {
   if (channel !== "shared-buffer") {
     return { url: pathToFileURL(PYTHON_PAGE_PATH).href, close() {} };
   }
   const html = await readFile(PYTHON_PAGE_PATH);
-  const server = createServer((_request, response) => {
+  return startLocalServer((_request, response) => {
     response.writeHead(200, {
       "Content-Type": "text/html",
       "Cross-Origin-Opener-Policy": "same-origin",
@@ -39,10 +34,4 @@ export async function locatePage(channel: InputChannelName | undefined): Promise
     });
     response.end(html);
   });
-  await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
-  const address = server.address();
-  if (address === null || typeof address === "string") {
-    throw new Error("The page server has no TCP address");
-  }
-  return { url: `http://127.0.0.1:${address.port}/`, close: () => server.close() };
 }

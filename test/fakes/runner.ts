@@ -33,6 +33,8 @@ export interface RecordedRun {
 /** A script without a `done` step stays active until `stop` or `playSteps` ends it. */
 export type Script = ScriptStep[] | ((run: RecordedRun) => ScriptStep[]);
 
+type SyntaxChecker = (source: string) => SyntaxProblem | null;
+
 export interface FakeRunner extends PythonRunner {
   runs: RecordedRun[];
   /** Sets the script of every later run. The default finishes with no output. */
@@ -41,7 +43,7 @@ export interface FakeRunner extends PythonRunner {
   enqueueScript(script: Script): void;
   /** Continues the active run. */
   playSteps(steps: ScriptStep[]): Promise<void>;
-  setSyntaxChecker(checker: (source: string) => SyntaxProblem | null): void;
+  setSyntaxChecker(checker: SyntaxChecker): void;
 }
 
 interface ActiveRun {
@@ -56,7 +58,7 @@ export function createFakeRunner(): FakeRunner {
   const runs: RecordedRun[] = [];
   const queuedScripts: Script[] = [];
   let defaultScript: Script = [{ event: "done" }];
-  let syntaxChecker: (source: string) => SyntaxProblem | null = () => null;
+  let syntaxChecker: SyntaxChecker | null = null;
   let activeRun: ActiveRun | null = null;
 
   function endRun(result: Partial<RunResult>): void {
@@ -115,7 +117,7 @@ export function createFakeRunner(): FakeRunner {
         endRun({ status: "stopped" });
       }
     },
-    checkSyntax: async (source) => syntaxChecker(source),
+    checkSyntax: async (source) => syntaxChecker?.(source) ?? null,
     setScript(script) {
       defaultScript = script;
     },

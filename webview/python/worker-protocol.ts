@@ -20,7 +20,10 @@ export type WorkerCommand =
   | { type: "checkSyntax"; source: string };
 
 export const workerMessageSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("ready"), snapshot: z.instanceof(Uint8Array).nullable() }),
+  z.object({
+    type: z.literal("ready"),
+    snapshot: z.instanceof<new () => Uint8Array>(Uint8Array).nullable(),
+  }),
   /** Also sent without events, as a heartbeat. `sleptMs` covers the time since the last one. */
   z.object({ type: z.literal("progress"), events: z.array(runEventSchema), sleptMs: z.number() }),
   /** The program has received its answer, after any replay, and uses the CPU again. */

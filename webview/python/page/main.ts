@@ -18,7 +18,9 @@ function detectInputChannel(): InputChannelName {
   if (window.crossOriginIsolated && "SharedArrayBuffer" in window) {
     return "shared-buffer";
   }
-  return "Suspending" in WebAssembly ? "jspi" : "replay";
+  // On iOS, CPython calls many C functions through JavaScript, and JSPI cannot suspend across it.
+  const isIos = /iPad|iPhone|iPod/.test(navigator.userAgent);
+  return "Suspending" in WebAssembly && !isIos ? "jspi" : "replay";
 }
 
 const channelName = detectInputChannel();

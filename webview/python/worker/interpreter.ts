@@ -7,7 +7,7 @@ import { limitFileStorage } from "../patches/file-storage-limit";
 import { HeapLimit } from "../patches/heap-limit";
 import { executeSystemCommand } from "../patches/system-command";
 import type { BootMessage } from "../worker-protocol";
-import type { EmscriptenModule, Pointer, WasmImports } from "./emscripten";
+import type { EmscriptenModule, ModuleSettings, Pointer, WasmImports } from "./emscripten";
 import { PROJECT_DIRECTORY, rebuildFileSystem, writeProjectFile } from "./file-system";
 import { restoreSnapshot, takeSnapshot } from "./heap-snapshot";
 import { ProgramExit, SILENT_HOST, type ProgramHost } from "./program-host";
@@ -49,7 +49,7 @@ export class Interpreter {
   }
 
   static async create(boot: BootMessage): Promise<Interpreter> {
-    const module = await createPyodideModule({
+    const module = await createPyodideModule<ModuleSettings, EmscriptenModule>({
       API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
       noInitialRun: true,
       preRun: [({ ENV }) => Object.assign(ENV, ENVIRONMENT)],
@@ -128,7 +128,10 @@ export class Interpreter {
     // The program may replace sys.modules or __import__, so these are resolved before it runs.
     const finishRun = this.importAttribute(SESSION_MODULE, "finish_run");
     const finishOverflowedRun = this.importAttribute(SESSION_MODULE, "finish_overflowed_run");
-    await this.callPython(this.importAttribute(SESSION_MODULE, "prepare_run"), this.toJson({ entry, isTraced }));
+    await this.callPython(
+      this.importAttribute(SESSION_MODULE, "prepare_run"),
+      this.toJson({ entry, isTraced }),
+    );
     try {
       await this.executeFile(`${PROJECT_DIRECTORY}/${entry}`);
       this.heapLimit.allowReporting();

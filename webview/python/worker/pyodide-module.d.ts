@@ -1,8 +1,8 @@
 declare module "pyodide/pyodide.asm.mjs" {
-  type Settings = import("./emscripten").ModuleSettings;
-  type EmscriptenModule = import("./emscripten").EmscriptenModule;
-
-  export default function createPyodideModule(settings: Settings): Promise<EmscriptenModule>;
+  /** The package declares no types for this file; ./emscripten.ts describes both arguments. */
+  export default function createPyodideModule<Settings, Module>(
+    settings: Settings,
+  ): Promise<Module>;
 }
 
 /** JavaScript Promise Integration, which TypeScript's DOM library does not declare yet. */
