@@ -4,8 +4,10 @@ import { hideToast } from "@/components/ui/toast-store";
 import { sheetStore } from "@/components/ui/sheet-store";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("react-native-reanimated", () => ({
-  ...require("react-native-reanimated/mock"),
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+// expo-router's testing library installs this mock again, so the missing hook is added to it.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
 jest.mock("react-native-keyboard-controller", () =>
