@@ -4,7 +4,7 @@ import random
 import turtle
 
 DEPTH = 8
-TRUNK_LENGTH = 105
+TRUNK_LENGTH = 100
 GROUND_Y = -220
 SKY_COLOUR = "#141B3A"
 HILL_COLOUR = "#1D3B45"
@@ -51,7 +51,8 @@ def draw_branch(start, heading, length, depth):
     if depth == 1:
         return [end]
 
-    tips = []
+    # Thin branches carry blossoms too.
+    tips = [end] if depth <= 4 else []
     for side in (-1, 1):
         angle = heading + side * random.uniform(14, 34)
         scale = random.uniform(0.68, 0.84)

@@ -7,4 +7,4 @@ description: >-
   repeated letters fairly is a classic puzzle, and you can read how it is done.
 sampleRun:
   stdin: ["aeiou", "quit"]
-  expectedSubstrings: ["Guess 2", "The word was"]
+  expectedSubstrings: ["Unused:", "The word was"]

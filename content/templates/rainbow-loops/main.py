@@ -5,9 +5,10 @@ import math
 import turtle
 
 # Keep WHEEL_TEETH between 1 and RING_TEETH.
-RING_TEETH = 84
-WHEEL_TEETH = 51
-PEN_OFFSET = 0.95  # 0 is the wheel's centre, 1 its edge.
+RING_TEETH = 96
+WHEEL_TEETH = 69
+# Distance from the wheel's centre, in wheel radii.
+PEN_OFFSET = 0.62
 
 RADIUS = 275
 STEPS_PER_LAP = 90

@@ -7,4 +7,4 @@ description: >-
   it goes. Change the three numbers at the top for a completely different pattern.
 sampleRun:
   stdin: []
-  expectedSubstrings: ["28 petals"]
+  expectedSubstrings: ["32 petals"]
