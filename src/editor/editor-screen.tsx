@@ -9,7 +9,8 @@ import { Screen } from "@/components/ui/screen";
 import { getProjectStore } from "@/projects/project-store";
 import { useOpenProject } from "@/projects/use-open-project";
 import { useServices } from "@/services/services-context";
-import { ProjectEditor, type LocationRequest } from "./project-editor";
+import { ProjectEditor } from "./project-editor";
+import type { LocationRequest } from "./use-active-file";
 
 interface EditorScreenProps {
   projectId: string;

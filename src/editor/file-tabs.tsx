@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
@@ -7,11 +8,11 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import type { SourceFile } from "@/projects/project";
 import { colors, spacing } from "@/styles/tokens";
+import type { FileOutline } from "./project-outline";
 
 interface FileTabsProps {
-  files: SourceFile[];
+  files: FileOutline[];
   activeFileId: string;
   onSelect: (fileId: string) => void;
   onOpenMenu: (fileId: string) => void;
@@ -34,6 +35,11 @@ export function FileTabs({
     scrollViewRef.current?.scrollTo({ x: Math.max(0, activeOffset - spacing[48]) });
   }, [activeOffset]);
 
+  function openMenuWithHaptics(fileId: string): void {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    onOpenMenu(fileId);
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -54,7 +60,7 @@ export function FileTabs({
                 aria-selected={isActive}
                 accessibilityHint={isActive ? "Opens this file's menu" : undefined}
                 onPress={() => (isActive ? onOpenMenu(id) : onSelect(id))}
-                onLongPress={() => onOpenMenu(id)}
+                onLongPress={() => openMenuWithHaptics(id)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setTabOffsets((offsets) => ({ ...offsets, [id]: layout.x }))
                 }

@@ -1,16 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Play from "lucide-react-native/icons/play";
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from "react";
+import { memo, useCallback, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,27 +12,19 @@ import { navigateBack } from "@/components/ui/navigate-back";
 import { Screen } from "@/components/ui/screen";
 import { ActiveRunBar } from "@/console/active-run-bar";
 import { runProject } from "@/console/run-project";
-import { getEntryFile, type Project } from "@/projects/project";
 import { getProjectStore, type SaveState } from "@/projects/project-store";
 import { useServices } from "@/services/services-context";
 import { getStorage } from "@/storage/storage";
 import { CodeEditor, type CodeEditorHandle } from "./code-editor";
 import { openEditorMenu, openFileMenu, type MenuContext } from "./editor-menus";
 import { promptAddFile } from "./file-actions";
-import { createFileDocument } from "./file-document";
 import { FileTabs } from "./file-tabs";
+import { isSameOutline, type ProjectOutline } from "./project-outline";
+import { useActiveFile, type LocationRequest } from "./use-active-file";
 import { useIsLandscape } from "./use-is-landscape";
 
-export interface LocationRequest {
-  /** Defaults to the entry file. */
-  fileName?: string;
-  line?: number;
-  /** A new value repeats the request for the same file and line. */
-  requestId?: string;
-}
-
 interface ProjectEditorProps {
-  project: Project;
+  project: ProjectOutline;
   saveState: SaveState;
   location: LocationRequest;
 }
@@ -52,52 +35,34 @@ const SAVE_STATE_LABELS: Record<SaveState, string> = {
   failed: "Not saved",
 };
 
-// `project` changes on each keystroke, and the editor's props do not.
-const MemoizedCodeEditor = memo(CodeEditor);
+function arePropsEqual(left: ProjectEditorProps, right: ProjectEditorProps): boolean {
+  return (
+    isSameOutline(left.project, right.project) &&
+    left.saveState === right.saveState &&
+    left.location === right.location
+  );
+}
 
-export function ProjectEditor({ project, saveState, location }: ProjectEditorProps): ReactNode {
+/** Does not render for a keystroke. Actions read the project from the store when they need it. */
+export const ProjectEditor = memo(function ProjectEditor({
+  project,
+  saveState,
+  location,
+}: ProjectEditorProps): ReactNode {
   const services = useServices();
   const projects = getProjectStore(services);
   const projectId = project.id;
   const editorRef = useRef<CodeEditorHandle>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const areTabsHidden = useIsLandscape() && isKeyboardVisible;
-
-  // The cursor moves in an effect, which runs after the editor has switched to the file.
-  const [selection, setSelection] = useState<{ fileId?: string; line?: number }>({});
-  const activeFile =
-    project.files.find(({ id }) => id === selection.fileId) ?? getEntryFile(project);
-  const document = useMemo(
-    () => createFileDocument(projects, projectId, activeFile.id),
-    [projects, projectId, activeFile.id],
-  );
-
-  const selectLocation = useEffectEvent(({ fileName, line }: LocationRequest) => {
-    const file =
-      fileName === undefined
-        ? getEntryFile(project)
-        : project.files.find((candidate) => candidate.fileName === fileName);
-    if (file !== undefined) {
-      // An empty file has nothing to read, so it opens with the keyboard.
-      setSelection({ fileId: file.id, line: file.content === "" ? 1 : line });
-    }
-  });
-  const { fileName, line, requestId } = location;
-  useEffect(() => selectLocation({ fileName, line, requestId }), [fileName, line, requestId]);
-
-  useEffect(() => {
-    if (selection.line !== undefined) {
-      editorRef.current?.goToLine(selection.line);
-    }
-  }, [selection]);
+  const { document, selectFile } = useActiveFile(project, location, editorRef);
 
   useFocusEffect(useCallback(() => () => void getStorage(services).flush(), [services]));
 
-  const run = useCallback(async () => {
+  async function run(): Promise<void> {
     await editorRef.current?.finishEditing();
     await runProject(services, projectId);
-  }, [services, projectId]);
-  const handleRun = useCallback(() => void run(), [run]);
+  }
 
   async function goBack(): Promise<void> {
     await editorRef.current?.finishEditing();
@@ -105,9 +70,10 @@ export function ProjectEditor({ project, saveState, location }: ProjectEditorPro
   }
 
   async function addFile(): Promise<void> {
-    const file = await promptAddFile(projects, project);
-    if (file !== undefined) {
-      setSelection({ fileId: file.id, line: 1 });
+    const currentProject = projects.getProject(projectId);
+    const file = currentProject && (await promptAddFile(projects, currentProject));
+    if (file) {
+      selectFile({ fileId: file.id, line: 1 });
     }
   }
 
@@ -126,7 +92,7 @@ export function ProjectEditor({ project, saveState, location }: ProjectEditorPro
       onFind: () => editorRef.current?.openFind(),
       onAddFile: () => void addFile(),
     };
-    void showMenu(activeFile.id, (context) => openEditorMenu(context, actions));
+    void showMenu(document.id, (context) => openEditorMenu(context, actions));
   }
 
   return (
@@ -145,24 +111,24 @@ export function ProjectEditor({ project, saveState, location }: ProjectEditorPro
             size="compact"
             icon={Play}
             isIconFilled
-            onPress={handleRun}
+            onPress={() => void run()}
           />
         </Header>
         {!areTabsHidden && (
           <FileTabs
             files={project.files}
-            activeFileId={activeFile.id}
-            onSelect={(fileId) => setSelection({ fileId })}
+            activeFileId={document.id}
+            onSelect={(fileId) => selectFile({ fileId })}
             onOpenMenu={(fileId) => void showMenu(fileId, openFileMenu)}
             onAdd={() => void addFile()}
           />
         )}
       </View>
       <ActiveRunBar />
-      <MemoizedCodeEditor ref={editorRef} document={document} onRun={handleRun} />
+      <CodeEditor ref={editorRef} document={document} onRun={() => void run()} />
     </Screen>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create(({ colors }) => ({
   top: { borderBottomWidth: 1, borderBottomColor: colors.border },
