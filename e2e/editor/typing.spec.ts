@@ -60,6 +60,12 @@ for (const [title, cases] of Object.entries(TYPING_CASES)) {
   });
 }
 
+test("the Tab key inserts a tab in a file that is indented with tabs", async ({ editor }) => {
+  await editor.open("if a:\n\tb\n");
+  await editor.runCommand("indent");
+  await editor.expectContent("if a:\n\tb\n\t");
+});
+
 test("Enter adds an indent of the tab width setting", async ({ editor, page }) => {
   await editor.open("if a:");
   await editor.configure({ tabWidth: 2 });

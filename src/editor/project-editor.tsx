@@ -73,7 +73,7 @@ export const ProjectEditor = memo(function ProjectEditor({
     const currentProject = projects.getProject(projectId);
     const file = currentProject && (await promptAddFile(projects, currentProject));
     if (file) {
-      selectFile({ fileId: file.id, line: 1 });
+      selectFile({ fileId: file.id });
     }
   }
 

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type RefObject } from "react";
+import { shallow } from "zustand/shallow";
 import { getProjectStore } from "@/projects/project-store";
 import { useServices } from "@/services/services-context";
 import type { CodeEditorHandle } from "./code-editor";
@@ -26,6 +27,16 @@ interface ActiveFile {
   selectFile(selection: FileSelection): void;
 }
 
+function resolveLocation(project: ProjectOutline, location: LocationRequest): FileSelection {
+  const { fileName, line } = location;
+  const entryFileId = project.files.find(({ isEntry }) => isEntry)?.id;
+  if (fileName === undefined) {
+    return { fileId: entryFileId, line };
+  }
+  const file = project.files.find((candidate) => candidate.fileName === fileName);
+  return file === undefined ? { fileId: entryFileId } : { fileId: file.id, line };
+}
+
 /** Follows `location` and the user's choice of tab. A deleted file gives way to the entry file. */
 export function useActiveFile(
   project: ProjectOutline,
@@ -33,36 +44,30 @@ export function useActiveFile(
   editorRef: RefObject<CodeEditorHandle | null>,
 ): ActiveFile {
   const projects = getProjectStore(useServices());
-  const projectId = project.id;
-  const [selection, selectFile] = useState<FileSelection>({});
+  const [selection, selectFile] = useState(() => resolveLocation(project, location));
+  const [appliedLocation, setAppliedLocation] = useState(location);
+  if (!shallow(location, appliedLocation)) {
+    setAppliedLocation(location);
+    selectFile(resolveLocation(project, location));
+  }
+
   const activeFile =
     project.files.find(({ id }) => id === selection.fileId) ??
     project.files.find(({ isEntry }) => isEntry);
   const fileId = activeFile?.id ?? "";
   const document = useMemo(
-    () => createFileDocument(projects, projectId, fileId),
-    [projects, projectId, fileId],
+    () => createFileDocument(projects, project.id, fileId),
+    [projects, project.id, fileId],
   );
-
-  const { fileName, line, requestId } = location;
-  useEffect(() => {
-    const file = projects
-      .getProject(projectId)
-      ?.files.find((candidate) =>
-        fileName === undefined ? candidate.isEntry : candidate.fileName === fileName,
-      );
-    if (file !== undefined) {
-      // An empty file has nothing to read, so it opens with the keyboard.
-      selectFile({ fileId: file.id, line: file.content === "" ? 1 : line });
-    }
-  }, [projects, projectId, fileName, line, requestId]);
 
   // A child's effects run first, so the editor has already switched to the file.
   useEffect(() => {
-    if (selection.line !== undefined) {
-      editorRef.current?.goToLine(selection.line);
+    // An empty file has nothing to read, so it opens with the keyboard.
+    const line = document.getContent() === "" ? 1 : selection.line;
+    if (line !== undefined && selection.fileId === document.id) {
+      editorRef.current?.goToLine(line);
     }
-  }, [selection, editorRef]);
+  }, [selection, document, editorRef]);
 
   return { document, selectFile };
 }

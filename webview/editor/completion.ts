@@ -11,7 +11,7 @@ import {
 import { localCompletionSource } from "@codemirror/lang-python";
 import { syntaxTree } from "@codemirror/language";
 import type { EditorState, Extension } from "@codemirror/state";
-import { keymap, type EditorView } from "@codemirror/view";
+import { EditorView, keymap } from "@codemirror/view";
 import { GLOBAL_COMPLETIONS, METHOD_COMPLETIONS } from "./python-names";
 
 const NAME = /[\p{L}\p{N}_]*$/u;
@@ -94,4 +94,10 @@ export const completion: Extension = [
     optionClass: ({ type }) => `cm-suggestion-${type ?? "plain"}`,
   }),
   keymap.of([{ key: "Tab", run: acceptSuggestion }]),
+  // The theme lays the list out in a row, and CodeMirror scrolls it only vertically.
+  EditorView.updateListener.of(({ state, view }) => {
+    if (selectedCompletionIndex(state) !== null) {
+      view.dom.querySelector("li[aria-selected]")?.scrollIntoView({ block: "nearest" });
+    }
+  }),
 ];

@@ -10,12 +10,12 @@ import { countColumn, EditorState, Prec, type Extension } from "@codemirror/stat
 import { keymap, type EditorView } from "@codemirror/view";
 
 /** For each keyword that continues a statement, the clauses that it can follow. */
-const PRECEDING_CLAUSES: Record<string, RegExp> = {
-  else: /^\s*(if|elif|for|async for|while|except)\b/,
-  elif: /^\s*(if|elif)\b/,
-  except: /^\s*(try|except)\b/,
-  finally: /^\s*(try|except|else)\b/,
-};
+const PRECEDING_CLAUSES = new Map([
+  ["else", /^\s*(if|elif|for|async for|while|except)\b/],
+  ["elif", /^\s*(if|elif)\b/],
+  ["except", /^\s*(try|except)\b/],
+  ["finally", /^\s*(try|except|else)\b/],
+]);
 const CLAUSE_START = /^\s*(else|elif|except|finally)[ :(*]$/;
 const BRACKET_PAIRS = ["()", "[]", "{}"];
 
@@ -95,7 +95,7 @@ function getClauseColumn(context: IndentContext, offset: number): number | null 
   if (/^\s*[)\]}]/.test(line.text)) {
     return undefined;
   }
-  const precedingClause = PRECEDING_CLAUSES[/\w+/.exec(line.text)?.[0] ?? ""];
+  const precedingClause = PRECEDING_CLAUSES.get(/\w+/.exec(line.text)?.[0] ?? "");
   if (precedingClause === undefined || isInString(state, line.to)) {
     return null;
   }
