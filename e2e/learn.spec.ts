@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { becomePro } from "./billing-actions";
 import { content } from "./bundled-content";
 import { expectCode, getActiveLineNumber, getCodeField, setCode } from "./editor/editor-actions";
 import { test } from "./fixtures";
@@ -86,6 +87,49 @@ test("an error in a check leads to its line", async ({ page }) => {
   await getButton(page, "Go to line 2").click();
 
   await expect(getActiveLineNumber(page)).toHaveText("2");
+});
+
+test("a Pro user applies a fix from the results of a check", async ({ page }) => {
+  await becomePro(page);
+  await page.goto(CHALLENGE_URL);
+  await setCode(page, "total = 1\nprint(totl)");
+  await getButton(page, "Check").click();
+
+  await getButton(page, "Apply fix").click();
+  await getButton(page, "Keep trying").click();
+
+  await expectCode(page, "total = 1\nprint(total)");
+});
+
+test("the locked explanation closes the results and opens the Paywall", async ({ page }) => {
+  await page.goto(CHALLENGE_URL);
+  await setCode(page, "print(totl)");
+  await getButton(page, "Check").click();
+
+  await getButton(page, /Explanation/).click();
+
+  await expect(getButton(page, /^Buy for/)).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("More scrolls a long task to its example", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto("/challenge/pantry-save-file");
+  await expect(page.getByText("Example input")).not.toBeInViewport();
+
+  await getButton(page, "Show more of the task").click();
+
+  await expect(page.getByText("Example input")).toBeInViewport();
+});
+
+test("running a block at the bottom of the screen scrolls to its output", async ({ page }) => {
+  await page.goto("/lesson/counting-with-range");
+  const runButton = getButton(page, "Run").nth(2);
+  await runButton.evaluate((element) => element.scrollIntoView({ block: "end" }));
+
+  await runButton.click();
+
+  await expect(page.getByText(/Bus at 9:00/)).toBeInViewport({ ratio: 0.5 });
 });
 
 test("a lesson block reads input and prints inline", async ({ page }) => {

@@ -3,7 +3,6 @@ import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CodeView } from "@/code-view/code-view";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { ChipRow } from "@/components/ui/chip-row";
 import { Footer } from "@/components/ui/footer";
 import { Header } from "@/components/ui/header";
@@ -41,7 +40,7 @@ function TemplatePreview({ template }: { template: Template }): ReactNode {
   return (
     <Screen>
       <Header title={title} subtitle={`${label} · ${formatCount(files.length, "file")}`} />
-      <ScrollView stickyHeaderIndices={[1]}>
+      <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <View style={styles.summaryRow}>
             <IconTile icon={getContentIcon(template.icon)} tint={tint} />
@@ -59,9 +58,9 @@ function TemplatePreview({ template }: { template: Template }): ReactNode {
             onSelect={setSelectedFileName}
           />
         </View>
-        <Card key={selectedFileName} style={styles.code}>
+        <View key={selectedFileName} style={styles.code}>
           <CodeView code={selectedFile?.content ?? ""} hasLineNumbers fontSize={fontSizes.meta} />
-        </Card>
+        </View>
       </ScrollView>
       <Footer>
         <Button label="Use template" variant="primary" onPress={createProject} />
@@ -71,9 +70,10 @@ function TemplatePreview({ template }: { template: Template }): ReactNode {
 }
 
 const styles = StyleSheet.create(({ colors, spacing }) => ({
+  content: { flexGrow: 1 },
   introduction: { gap: spacing[12], paddingTop: spacing[8], paddingHorizontal: spacing[16] },
   summaryRow: { flexDirection: "row", alignItems: "center", gap: spacing[12] },
   summary: { flex: 1 },
   fileBar: { backgroundColor: colors.page },
-  code: { marginHorizontal: spacing[16], marginBottom: spacing[16] },
+  code: { flexGrow: 1, backgroundColor: colors.sunken },
 }));

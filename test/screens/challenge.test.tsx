@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { createFakeServices } from "@test/fakes/services";
 import { advanceTime, renderApp } from "@test/render-app";
 import { pressButton } from "@test/press-button";
@@ -142,6 +143,22 @@ test("code is kept after a restart, and can be reset", async () => {
   await pressButton("Reset");
 
   expect(services.editorPage.getContent()).toBe(challenge.starterCode);
+});
+
+test("the keyboard collapses the task, and one tap shows it again", async () => {
+  const keyboardStateMock = jest.mocked(useKeyboardState);
+  const getClosedState = keyboardStateMock.getMockImplementation();
+  keyboardStateMock.mockImplementation((select) => select({ isVisible: true, height: 300 }));
+  try {
+    await openChallenge();
+    expect(screen.queryByText("Example input")).toBeNull();
+
+    await pressButton("Task");
+
+    expect(screen.getByText("Example input")).toBeOnTheScreen();
+  } finally {
+    keyboardStateMock.mockImplementation(getClosedState);
+  }
 });
 
 test("hints come one at a time, and then the solution", async () => {

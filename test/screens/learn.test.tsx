@@ -51,6 +51,18 @@ describe("Learn", () => {
     expect(screen.getByLabelText(`Loops, 0 of ${loopItemCount} done`)).toBeOnTheScreen();
   });
 
+  test("a complete course leads to the templates", async () => {
+    const services = createFakeServices();
+    for (const { id, type } of getCourseItems()) {
+      recordActivity(services, { itemId: id, itemType: type, state: "solved" });
+    }
+    await renderApp(services, "/learn");
+
+    await pressButton(/^Get ideas/);
+
+    expect(screen).toHavePathname("/templates");
+  });
+
   test("a search result opens its lesson", async () => {
     await renderApp(createFakeServices(), "/learn");
 
@@ -105,7 +117,7 @@ describe("Lesson", () => {
     await pressButton("Send");
 
     expect(services.runner.runs[0].files[0].content).toBe(lesson.codeBlocks[1]);
-    expect(screen.getByText("Hi Ana")).toBeOnTheScreen();
+    expect(screen.getByText(/Hi Ana/)).toBeOnTheScreen();
   });
 
   test("running a second block asks before it stops the first", async () => {
@@ -132,6 +144,18 @@ describe("Lesson", () => {
     await pressBlockButton("Run");
 
     expect(services.runner.runs).toHaveLength(2);
+  });
+
+  test("Step through records the block", async () => {
+    const services = createFakeServices();
+    await renderApp(services, lessonUrl);
+
+    await pressBlockButton("Step through");
+
+    expect(screen).toHavePathname("/step-through");
+    expect(services.runner.runs).toMatchObject([
+      { files: [{ content: lesson.codeBlocks[0] }], options: { isTraced: true } },
+    ]);
   });
 
   test("Open in editor creates one lesson project, even on a double tap", async () => {

@@ -46,6 +46,9 @@ function ChallengeView({ challenge }: { challenge: ChallengeItem }): ReactNode {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const hasOutput = runStatus !== "idle";
+  const runAction = isRunActive(runStatus)
+    ? { label: "Stop", icon: Square, onPress: () => runner.stop() }
+    : { label: "Run", icon: Play, onPress: actions.runCode };
 
   function openOptions(): void {
     void editorRef.current?.finishEditing();
@@ -65,16 +68,7 @@ function ChallengeView({ challenge }: { challenge: ChallengeItem }): ReactNode {
         title={challenge.title}
         subtitle={`${DIFFICULTY_LABELS[challenge.difficulty]} · ${challenge.category.title}`}
       >
-        {isRunActive(runStatus) ? (
-          <IconButton
-            icon={Square}
-            label="Stop"
-            color={colors.text}
-            onPress={() => runner.stop()}
-          />
-        ) : (
-          <IconButton icon={Play} label="Run" color={colors.text} onPress={actions.runCode} />
-        )}
+        <IconButton {...runAction} color={colors.text} isFilled />
         <Button label="Check" variant="primary" size="compact" onPress={actions.checkCode} />
       </Header>
       <View style={[styles.fill, isLandscape && styles.row]}>

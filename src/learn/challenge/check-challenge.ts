@@ -7,6 +7,9 @@ import { findFirstDifference } from "./compare-output";
 /** Wall-clock time, so that a program that sleeps is limited too. Runtime start-up is excluded. */
 export const TEST_TIMEOUT_MS = 3000;
 
+/** An endless loop prints megabytes, which would be slow to split into lines on each render. */
+const MAX_REPORTED_STDOUT_LENGTH = 20_000;
+
 export interface TestResult {
   test: ChallengeTest;
   verdict: "passed" | "wrongOutput" | "error" | "timedOut";
@@ -87,7 +90,8 @@ export async function checkChallenge(request: CheckRequest): Promise<CheckOutcom
     if (verdict !== "passed") {
       outcome = "failed";
     }
-    request.onTestResult({ test, verdict, run });
+    const stdout = run.stdout.slice(0, MAX_REPORTED_STDOUT_LENGTH);
+    request.onTestResult({ test, verdict, run: { ...run, stdout } });
   }
   return outcome;
 }

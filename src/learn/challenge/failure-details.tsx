@@ -5,11 +5,13 @@ import { Button } from "@/components/ui/button";
 import { CodeText } from "@/components/ui/code-text";
 import { Text } from "@/components/ui/text";
 import { TEST_TIMEOUT_MS, type TestResult } from "./check-challenge";
-import { describeDifference, findFirstDifference } from "./compare-output";
+import { describeDifference, findFirstDifference, splitOutputLines } from "./compare-output";
 import { ValueBox, ValueBoxes } from "./value-boxes";
 
 /** The end of a traceback names the error, and stderr has no length limit. */
-const MAX_ERROR_LENGTH = 1200;
+const MAX_ERROR_LENGTH = 4000;
+/** How many lines of the output are shown beyond the expected number. */
+const MAX_EXTRA_LINE_COUNT = 4;
 
 const TIMEOUT_MESSAGE = `Your program was still running after ${TEST_TIMEOUT_MS / 1000} seconds. Look for a loop that never ends.`;
 
@@ -29,6 +31,12 @@ function describeFailure({ test, verdict, run }: TestResult): string {
     : describeDifference(difference);
 }
 
+function getErrorText({ run }: TestResult): string {
+  const report = [run.stderr, ...run.systemLines].join("\n").trim();
+  // `sys.exit(2)` ends with an error but writes nothing.
+  return report.slice(-MAX_ERROR_LENGTH) || [run.errorType, run.errorMessage].join(": ");
+}
+
 interface FailureDetailsProps {
   result: TestResult;
   onGoToLine: (line: number) => void;
@@ -39,7 +47,6 @@ interface FailureDetailsProps {
 export function FailureDetails({ result, onGoToLine, children }: FailureDetailsProps): ReactNode {
   const { test, verdict, run } = result;
   const { errorLine } = run;
-  const errorText = [run.stderr.trimEnd(), ...run.systemLines].join("\n").trim();
   return (
     <View style={styles.details}>
       <Text>{describeFailure(result)}</Text>
@@ -50,13 +57,14 @@ export function FailureDetails({ result, onGoToLine, children }: FailureDetailsP
           <ValueBox
             label="Your output"
             text={run.stdout}
+            maxLineCount={splitOutputLines(test.expectedStdout).length + MAX_EXTRA_LINE_COUNT}
             wrongLineNumber={findFirstDifference(test.expectedStdout, run.stdout)?.lineNumber}
           />
         )}
       </ValueBoxes>
-      {verdict === "error" && errorText !== "" && (
+      {verdict === "error" && (
         <CodeText tone="error" style={styles.error}>
-          {errorText.slice(-MAX_ERROR_LENGTH)}
+          {getErrorText(result)}
         </CodeText>
       )}
       {verdict === "error" && errorLine !== null && (

@@ -61,7 +61,7 @@ interface ParticleProps {
 
 function Particle({ index, color, progress }: ParticleProps): ReactNode {
   const angle = (index / PARTICLE_COLORS.length) * 360;
-  const distance = BADGE_SIZE * (index % 2 === 0 ? 1 : 0.8);
+  const distance = BADGE_SIZE * (index % 2 === 0 ? 0.85 : 0.7);
   const motionStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.2, 0.85, 1], [0, 1, 1, 0]),
     transform: [{ rotate: `${angle}deg` }, { translateX: progress.get() * distance }],
@@ -70,5 +70,5 @@ function Particle({ index, color, progress }: ParticleProps): ReactNode {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  burst: { alignItems: "center", justifyContent: "center", paddingTop: spacing[8] },
+  burst: { alignItems: "center", justifyContent: "center", paddingVertical: spacing[12] },
 }));

@@ -60,7 +60,7 @@ export function SolvedSummary({ challenge }: { challenge: ChallengeItem }): Reac
 
 const styles = StyleSheet.create(({ spacing }) => ({
   content: { gap: spacing[8] },
-  title: { marginTop: spacing[4], textAlign: "center" },
+  title: { textAlign: "center" },
   tests: {
     flexDirection: "row",
     flexWrap: "wrap",

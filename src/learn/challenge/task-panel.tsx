@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactNode, useState } from "react";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,10 +11,11 @@ import { Text } from "@/components/ui/text";
 import type { Challenge } from "@/content/content-types";
 import { ProseBlockView } from "@/learn/prose/prose-block-view";
 import { sizes } from "@/styles/tokens";
+import { TaskScrollView } from "./task-scroll-view";
 import { ValueBox, ValueBoxes } from "./value-boxes";
 
 /** Of the window height that the keyboard leaves. */
-const MAX_HEIGHT_RATIO = 0.36;
+const MAX_HEIGHT_RATIO = 0.42;
 const MAX_HEIGHT_RATIO_WHILE_TYPING = 0.26;
 
 interface TaskPanelProps {
@@ -39,8 +40,8 @@ export function TaskPanel(props: TaskPanelProps): ReactNode {
   const setIsExpanded = isTyping ? setIsExpandedWhileTyping : setIsExpandedAtRest;
   const heightRatio = isTyping ? MAX_HEIGHT_RATIO_WHILE_TYPING : MAX_HEIGHT_RATIO;
   const scrollStyle = isBesideEditor
-    ? { marginBottom: Math.max(keyboardHeight, bottom) }
-    : { flexGrow: 0, maxHeight: (windowHeight - keyboardHeight) * heightRatio };
+    ? { flex: 1, marginBottom: Math.max(keyboardHeight, bottom) }
+    : { maxHeight: (windowHeight - keyboardHeight) * heightRatio };
 
   const title = (
     <>
@@ -70,14 +71,9 @@ export function TaskPanel(props: TaskPanelProps): ReactNode {
         {children}
       </View>
       {isExpanded && (
-        <ScrollView
-          persistentScrollbar
-          keyboardShouldPersistTaps="always"
-          style={scrollStyle}
-          contentContainerStyle={styles.task}
-        >
+        <TaskScrollView style={scrollStyle}>
           <Task challenge={challenge} />
-        </ScrollView>
+        </TaskScrollView>
       )}
     </View>
   );
@@ -113,5 +109,4 @@ const styles = StyleSheet.create(({ colors, spacing }) => ({
     paddingLeft: spacing[16],
   },
   pressed: { opacity: 0.7 },
-  task: { gap: spacing[8], paddingHorizontal: spacing[16], paddingBottom: spacing[12] },
 }));

@@ -6,7 +6,6 @@ import { Text } from "@/components/ui/text";
 import { colors } from "@/styles/tokens";
 import { splitOutputLines } from "./compare-output";
 
-const MAX_LINE_COUNT = 30;
 const MAX_LINE_LENGTH = 300;
 
 /** Boxes share a row while their text fits, and otherwise stack. */
@@ -19,17 +18,20 @@ interface ValueBoxProps {
   text: string;
   /** The line to mark as wrong, starting at 1. */
   wrongLineNumber?: number;
+  /** Limits a learner's output, since a faulty loop can print without end. */
+  maxLineCount?: number;
 }
 
-function truncateLine(line: string): string {
-  return line.length > MAX_LINE_LENGTH ? `${line.slice(0, MAX_LINE_LENGTH)}…` : line;
+function formatLine(line: string): string {
+  const text = line.length > MAX_LINE_LENGTH ? `${line.slice(0, MAX_LINE_LENGTH)}…` : line;
+  // A colour code fails a test, so its escape character must be visible.
+  return text.replaceAll("\u001B", "\\x1b") || " ";
 }
 
-/** A program's input or output. The text is truncated, as a faulty loop can print without limit. */
-export function ValueBox({ label, text, wrongLineNumber = 0 }: ValueBoxProps): ReactNode {
+/** A program's input or output. */
+export function ValueBox({ label, text, wrongLineNumber, maxLineCount }: ValueBoxProps): ReactNode {
   const lines = splitOutputLines(text);
-  const visibleLines = lines.slice(0, Math.max(MAX_LINE_COUNT, wrongLineNumber));
-  const hiddenCount = lines.length - visibleLines.length;
+  const visibleLines = lines.slice(0, maxLineCount);
   return (
     <View style={styles.box}>
       <Text variant="meta" tone="muted">
@@ -40,10 +42,10 @@ export function ValueBox({ label, text, wrongLineNumber = 0 }: ValueBoxProps): R
       )}
       {visibleLines.map((line, index) => (
         <CodeText key={index} tone={index + 1 === wrongLineNumber ? "error" : "default"}>
-          {truncateLine(line) || " "}
+          {formatLine(line)}
         </CodeText>
       ))}
-      {hiddenCount > 0 && <CodeText tone="muted">… and {hiddenCount} more</CodeText>}
+      {lines.length > visibleLines.length && <CodeText tone="muted">… and more</CodeText>}
     </View>
   );
 }

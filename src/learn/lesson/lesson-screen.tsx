@@ -16,6 +16,7 @@ import { ProseBlockView } from "@/learn/prose/prose-block-view";
 import { useServices } from "@/services/services-context";
 import { spacing } from "@/styles/tokens";
 import { ProgramCard } from "./program-card";
+import { useOutputReveal } from "./use-output-reveal";
 
 export function LessonScreen({ lessonId }: { lessonId: string }): ReactNode {
   const item = findCourseItem(lessonId);
@@ -27,6 +28,7 @@ export function LessonScreen({ lessonId }: { lessonId: string }): ReactNode {
 
 function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
   const services = useServices();
+  const { scrollProps, revealSpaceBelow } = useOutputReveal();
 
   useEffect(() => {
     recordActivity(services, { itemId: lesson.id, itemType: "lesson", state: "viewed" });
@@ -38,14 +40,18 @@ function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
         title={lesson.category.title}
         subtitle={`Lesson ${lesson.number} of ${lesson.siblingCount}`}
       />
-      <KeyboardAwareScrollView bottomOffset={spacing[48]} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        {...scrollProps}
+        bottomOffset={spacing[48]}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={styles.body}>
           <Text role="heading" variant="title">
             {lesson.title}
           </Text>
           {lesson.blocks.map((block, index) =>
             block.kind === "program" ? (
-              <ProgramCard key={index} lesson={lesson} block={block} />
+              <ProgramCard key={index} lesson={lesson} block={block} onRun={revealSpaceBelow} />
             ) : (
               <ProseBlockView key={index} block={block} variant="prose" />
             ),

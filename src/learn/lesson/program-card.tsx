@@ -1,5 +1,5 @@
 import Footprints from "lucide-react-native/icons/footprints";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useDebouncedCallback } from "use-debounce";
@@ -25,11 +25,18 @@ const DOUBLE_TAP_MS = 500;
 interface ProgramCardProps {
   lesson: Lesson;
   block: ProgramBlock;
+  /** Receives the view below which the output appears. */
+  onRun: (actionRow: View | null) => void;
 }
 
-export function ProgramCard({ lesson, block: { code, raises } }: ProgramCardProps): ReactNode {
+export function ProgramCard({
+  lesson,
+  block: { code, raises },
+  onRun,
+}: ProgramCardProps): ReactNode {
   const services = useServices();
   const program = useProgram();
+  const actionRowRef = useRef<View>(null);
   const [markedLine, setMarkedLine] = useState<number>();
   const { width, fontScale } = useWindowDimensions();
 
@@ -51,6 +58,7 @@ export function ProgramCard({ lesson, block: { code, raises } }: ProgramCardProp
 
   function runProgram(): void {
     setMarkedLine(undefined);
+    onRun(actionRowRef.current);
     void program.run(code);
   }
 
@@ -66,7 +74,7 @@ export function ProgramCard({ lesson, block: { code, raises } }: ProgramCardProp
         </View>
       )}
       <CodeView code={code} currentLine={markedLine} fontSize={fontSizes.meta} />
-      <View style={styles.actions}>
+      <View ref={actionRowRef} collapsable={false} style={styles.actions}>
         <RunButton sessionId={program.sessionId} onRun={runProgram} />
         <Button
           label="Open in editor"
