@@ -2,11 +2,12 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { z } from "zod";
+import { explainRun, toExplanationReport } from "@/explanations/explain-run";
 import type { PythonRunner } from "@/runner/python-runner";
 import { buildPythonPage } from "./assets/build-python-page";
 import { launchBrowserRunner } from "./browser-runner";
 import { INPUT_CHANNEL_NAMES } from "./python/page-setup";
-import { programCaseSchema, runCase, type ProgramCase } from "./python/run-case";
+import { listCaseFiles, programCaseSchema, runCase, type ProgramCase } from "./python/run-case";
 
 const USAGE = `Usage: npm run -s run-python -- [--channel ${INPUT_CHANNEL_NAMES.join("|")}] CASES.json`;
 
@@ -24,7 +25,12 @@ async function reportCase(runner: PythonRunner, programCase: ProgramCase): Promi
   const result = await runCase(runner, programCase);
   result.systemLines.forEach((line) => console.error(line));
   const { status, stdout, stderr, prompts, errorType, errorFile, errorLine } = result;
-  return { status, stdout, stderr, prompts, errorType, errorFile, errorLine, explanation: null };
+  const files = listCaseFiles(programCase);
+  const explanation = toExplanationReport(
+    await explainRun({ files, result, checkSyntax: runner.checkSyntax }),
+    files,
+  );
+  return { status, stdout, stderr, prompts, errorType, errorFile, errorLine, explanation };
 }
 
 async function runCases(): Promise<void> {

@@ -22,17 +22,19 @@ export async function buildPythonPage(): Promise<void> {
     external: ["node:*", "ws"],
     logLevel: "error",
   });
-  const embeddedFiles = [
+  const elements = [
     embedFile("worker", gzipSync(workerScript)),
     embedFile("wasm", await readCachedBuild("wasm", [wasm], async () => gzipSync(wasm))),
+    `<script>${await bundleScript("webview/python/page/main.ts")}</script>`,
     embedFile("library", await buildPythonLibrary()),
   ];
   const html = renderHtmlPage({
     title: "Python",
     contentSecurityPolicy: CONTENT_SECURITY_POLICY,
     style: "",
-    body: embeddedFiles.join(""),
-    script: await bundleScript("webview/python/page/main.ts"),
+    body: elements.join(""),
+    // The page's script is among the elements, where it runs before the library is parsed.
+    script: "",
   });
   await writeFileAtomically(PYTHON_PAGE_PATH, html);
 }

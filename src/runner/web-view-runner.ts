@@ -148,6 +148,10 @@ export class WebViewRunner implements PythonRunner {
   }
 
   private sendPendingRequests(): void {
+    // A page that has already reported a load failure cannot serve them.
+    if (this.pageState === "unloaded") {
+      return;
+    }
     this.pageState = "listening";
     if (this.activeRun !== null) {
       this.send({ type: "run", runId: this.activeRun.id, request: this.activeRun.request });

@@ -16,10 +16,12 @@ export interface BootMessage {
 export type WorkerCommand =
   | BootMessage
   | { type: "run"; request: RunRequest; lineBuffer: SharedArrayBuffer | null }
+  | { type: "preload" }
   | { type: "input"; line: string | null }
   | { type: "checkSyntax"; source: string };
 
 export const workerMessageSchema = z.discriminatedUnion("type", [
+  /** Follows `boot` and `preload`, with the snapshot if the worker has made one. */
   z.object({
     type: z.literal("ready"),
     snapshot: z.instanceof<new () => Uint8Array>(Uint8Array).nullable(),

@@ -63,8 +63,9 @@ function handleAppMessage(message: AppMessage): void {
 }
 
 listenToApp((message) => handleAppMessage(appMessageSchema.parse(message)));
-send({ type: "listening" });
-loadRuntimeAssets().then(
+const documentParsed = new Promise((resolve) => addEventListener("DOMContentLoaded", resolve));
+void documentParsed.then(() => send({ type: "listening" }));
+loadRuntimeAssets(documentParsed).then(
   (assets) => pool.start(assets),
   () => send({ type: "loadFailed" }),
 );

@@ -3,7 +3,7 @@ import { toByteArray } from "base64-js";
 export interface RuntimeAssets {
   workerUrl: string;
   wasmModule: Promise<WebAssembly.Module>;
-  library: Uint8Array;
+  library: Promise<Uint8Array>;
 }
 
 /** Decodes a base64 element and removes it, which frees its megabytes of text. */
@@ -23,11 +23,15 @@ function decompressEmbeddedFile(elementId: string, contentType: string): Respons
   });
 }
 
-export async function loadRuntimeAssets(): Promise<RuntimeAssets> {
+/** The library follows this script in the page, so compilation overlaps with its parsing. */
+export async function loadRuntimeAssets(documentParsed: Promise<unknown>): Promise<RuntimeAssets> {
+  const wasmModule = WebAssembly.compileStreaming(
+    decompressEmbeddedFile("wasm", "application/wasm"),
+  );
   const workerScript = await decompressEmbeddedFile("worker", "text/javascript").blob();
   return {
     workerUrl: URL.createObjectURL(workerScript),
-    wasmModule: WebAssembly.compileStreaming(decompressEmbeddedFile("wasm", "application/wasm")),
-    library: takeEmbeddedBytes("library"),
+    wasmModule,
+    library: documentParsed.then(() => takeEmbeddedBytes("library")),
   };
 }

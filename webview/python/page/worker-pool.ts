@@ -29,6 +29,8 @@ export interface Lease {
 interface PooledWorker {
   worker: Worker;
   isReady: boolean;
+  /** Whether its snapshot has, or is about to have, the modules that most runs need. */
+  isPreloaded: boolean;
   holder: LeaseHolder | null;
 }
 
@@ -43,7 +45,7 @@ export class WorkerPool {
   private waitingHolders: LeaseHolder[] = [];
   private terminatingCount = 0;
   private assets: RuntimeAssets | null = null;
-  private snapshot: Uint8Array | null = null;
+  private snapshot: { bytes: Uint8Array; isPreloaded: boolean } | null = null;
 
   constructor(private readonly options: PoolOptions) {}
 
@@ -74,8 +76,7 @@ export class WorkerPool {
   private update(): void {
     for (const pooled of this.workers) {
       if (pooled.isReady && pooled.holder === null) {
-        pooled.holder = this.waitingHolders.shift() ?? null;
-        pooled.holder?.onGrant();
+        this.assignWork(pooled);
       }
     }
     // Further workers wait for the snapshot of the first.
@@ -88,18 +89,31 @@ export class WorkerPool {
     }
   }
 
+  /** Preloading waits for an idle moment, so that it never delays the first run. */
+  private assignWork(pooled: PooledWorker): void {
+    pooled.holder = this.waitingHolders.shift() ?? null;
+    if (pooled.holder !== null) {
+      pooled.holder.onGrant();
+    } else if (!pooled.isPreloaded) {
+      pooled.isPreloaded = true;
+      pooled.isReady = false;
+      pooled.worker.postMessage({ type: "preload" } satisfies WorkerCommand);
+    }
+  }
+
   private async startWorker(assets: RuntimeAssets): Promise<void> {
+    const { bytes = null, isPreloaded = false } = this.snapshot ?? {};
     try {
       const worker = new Worker(assets.workerUrl);
-      const pooled: PooledWorker = { worker, isReady: false, holder: null };
+      const pooled: PooledWorker = { worker, isReady: false, isPreloaded, holder: null };
       this.workers.push(pooled);
       worker.onmessage = (event) => this.handleMessage(pooled, event.data);
       worker.onerror = () => this.handleCrash(pooled);
       worker.postMessage({
         type: "boot",
         wasmModule: await assets.wasmModule,
-        library: assets.library,
-        snapshot: this.snapshot,
+        library: await assets.library,
+        snapshot: bytes,
         channelName: this.options.channelName,
       } satisfies WorkerCommand);
     } catch {
@@ -118,7 +132,9 @@ export class WorkerPool {
       this.handleCrash(pooled);
     } else if (message.type === "ready") {
       pooled.isReady = true;
-      this.snapshot ??= message.snapshot;
+      if (message.snapshot !== null) {
+        this.snapshot = { bytes: message.snapshot, isPreloaded: pooled.isPreloaded };
+      }
       this.update();
     } else if (message.type !== "released") {
       pooled.holder?.onMessage(message);

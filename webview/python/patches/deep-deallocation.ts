@@ -44,13 +44,14 @@ export function narrowStackGuard(module: EmscriptenModule): void {
  * WebAssembly its deallocators use only the engine's stack, so freeing a linked list of a few
  * thousand nodes overflows that. This wraps each deallocator in a function that uses C stack.
  */
-export function wrapDeallocators(
+export async function wrapDeallocators(
   module: EmscriptenModule,
-  importAttribute: (moduleName: string, name: string) => Pointer,
-): void {
+  importAttribute: (moduleName: string, name: string) => Promise<Pointer>,
+): Promise<void> {
   const wrapperModule = new WebAssembly.Module(WRAPPER_MODULE_BYTES);
   for (const [moduleName, typeName] of CONTAINER_TYPES) {
-    const tableIndex = module._PyType_GetSlot(importAttribute(moduleName, typeName), PY_TP_DEALLOC);
+    const type = await importAttribute(moduleName, typeName);
+    const tableIndex = module._PyType_GetSlot(type, PY_TP_DEALLOC);
     const imports = { e: { d: module.wasmTable.get(tableIndex), s: module.___stack_pointer } };
     module.wasmTable.set(tableIndex, new WebAssembly.Instance(wrapperModule, imports).exports.w);
   }

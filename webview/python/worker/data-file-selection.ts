@@ -1,5 +1,4 @@
-export const MAX_DATA_FILE_COUNT = 20;
-export const MAX_DATA_FILE_BYTES = 1024 * 1024;
+import { MAX_DATA_FILE_BYTES, MAX_DATA_FILE_COUNT } from "@/runner/data-file-limits";
 
 const MAX_NAMES_IN_WARNING = 20;
 

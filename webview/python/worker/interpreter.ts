@@ -17,7 +17,7 @@ const SESSION_MODULE = "_pynook.session";
 const PY_FILE_INPUT = 257;
 
 const BOOT_ARGUMENTS = ["python", "-u", "-B", `${PROJECT_DIRECTORY}/main.py`];
-const BOOT_SCRIPT = "import _pynook.boot\n_pynook.boot.load_runtime()\n";
+const BOOT_SCRIPT = "import _pynook.session";
 const ENVIRONMENT = {
   HOME: PROJECT_DIRECTORY,
   PWD: PROJECT_DIRECTORY,
@@ -126,12 +126,13 @@ export class Interpreter {
   async runProgram(entry: string, isTraced: boolean): Promise<Failure | null> {
     const { module } = this;
     // The program may replace sys.modules or __import__, so these are resolved before it runs.
-    const finishRun = this.importAttribute(SESSION_MODULE, "finish_run");
-    const finishOverflowedRun = this.importAttribute(SESSION_MODULE, "finish_overflowed_run");
-    await this.callPython(
-      this.importAttribute(SESSION_MODULE, "prepare_run"),
-      this.toJson({ entry, isTraced }),
+    const finishRun = await this.importAttribute(SESSION_MODULE, "finish_run");
+    const finishOverflowedRun = await this.importAttribute(SESSION_MODULE, "finish_overflowed_run");
+    const prepareRun = await this.importAttribute(
+      SESSION_MODULE,
+      isTraced ? "prepare_traced_run" : "prepare_run",
     );
+    await this.callPython(prepareRun, this.toPythonString(entry));
     try {
       await this.executeFile(`${PROJECT_DIRECTORY}/${entry}`);
       this.heapLimit.allowReporting();
@@ -154,8 +155,18 @@ export class Interpreter {
   }
 
   async checkSyntax(source: string): Promise<SyntaxProblem | null> {
-    const checkSyntax = this.importAttribute(SESSION_MODULE, "check_syntax");
-    return this.fromJson(await this.callPython(checkSyntax, this.toJson(source)));
+    const checkSyntax = await this.importAttribute("_pynook.syntax_check", "check_syntax");
+    // JSON carries a null character, which a C string cannot.
+    const sourceJson = this.toPythonString(JSON.stringify(source));
+    return this.fromJson(await this.callPython(checkSyntax, sourceJson));
+  }
+
+  /** Imports the modules that most runs need, and replaces the snapshot. */
+  async preloadModules(): Promise<void> {
+    const preloadModules = await this.importAttribute(SESSION_MODULE, "preload_modules");
+    await this.callPython(preloadModules, this.module.__Py_NoneStruct);
+    this.snapshot = takeSnapshot(this.module);
+    this.reset();
   }
 
   private async initialize(): Promise<void> {
@@ -168,7 +179,7 @@ export class Interpreter {
     );
     this.snapshot = boot.snapshot ?? (await this.startPython(readline));
     this.reset();
-    wrapDeallocators(module, (moduleName, name) => this.importAttribute(moduleName, name));
+    await wrapDeallocators(module, (moduleName, name) => this.importAttribute(moduleName, name));
     this.restoreHeap();
   }
 
@@ -221,9 +232,13 @@ export class Interpreter {
     return (isSuspendable ? WebAssembly.promising(wasmFunction) : wasmFunction)(...values);
   }
 
-  private importAttribute(moduleName: string, name: string): Pointer {
+  private importAttribute(moduleName: string, name: string): Promise<Pointer> {
     const { stringToNewUTF8, _PyImport_ImportModuleAttrString } = this.module;
-    return _PyImport_ImportModuleAttrString(stringToNewUTF8(moduleName), stringToNewUTF8(name));
+    return this.enter(
+      _PyImport_ImportModuleAttrString,
+      stringToNewUTF8(moduleName),
+      stringToNewUTF8(name),
+    );
   }
 
   private async callPython(callable: Pointer, argument: Pointer): Promise<Pointer> {
@@ -234,8 +249,8 @@ export class Interpreter {
     return result;
   }
 
-  private toJson(value: unknown): Pointer {
-    return this.module._PyUnicode_FromString(this.module.stringToNewUTF8(JSON.stringify(value)));
+  private toPythonString(text: string): Pointer {
+    return this.module._PyUnicode_FromString(this.module.stringToNewUTF8(text));
   }
 
   /** The page validates these values when the worker posts them. */

@@ -43,6 +43,9 @@ async function handleCommand(
 ): Promise<void> {
   if (command.type === "input") {
     deliverLine?.(command.line);
+  } else if (command.type === "preload") {
+    await interpreter.preloadModules();
+    post({ type: "ready", snapshot: interpreter.snapshot });
   } else if (command.type === "checkSyntax") {
     post({ type: "syntaxResult", result: await checkSyntax(interpreter, command.source) });
     release(interpreter, true);

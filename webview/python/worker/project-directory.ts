@@ -1,11 +1,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
+import { MAX_DATA_FILE_BYTES } from "@/runner/data-file-limits";
 import type { DataFilesEvent, RunRequest } from "@/runner/page-protocol";
-import {
-  areBytesEqual,
-  MAX_DATA_FILE_BYTES,
-  selectDataFiles,
-  type ObservedFile,
-} from "./data-file-selection";
+import { areBytesEqual, selectDataFiles, type ObservedFile } from "./data-file-selection";
 import type { EmscriptenModule, FileNode, FileStream } from "./emscripten";
 import { listNodes, PROJECT_DIRECTORY, writeProjectFile } from "./file-system";
 

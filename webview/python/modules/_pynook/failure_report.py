@@ -1,5 +1,6 @@
 """Prints and locates an uncaught exception as CPython does, without the runtime's frames."""
 
+import json
 import sys
 import traceback
 from collections import deque
@@ -7,7 +8,9 @@ from contextlib import suppress
 from types import CodeType, TracebackType
 from typing import Any
 
-from _pynook.layout import PROJECT_PREFIX, RUNTIME_PREFIX
+from _pynook.failure_facts import capture_failure_facts
+from _pynook.layout import PROJECT_DIRECTORY, PROJECT_PREFIX, RUNTIME_PREFIX
+from _pynook.shadowing import StandardModules
 
 MAX_MESSAGE_LENGTH = 10_000
 # CPython prints this many entries at most.
@@ -31,7 +34,7 @@ def _list_entries(error: BaseException) -> deque[TracebackType]:
     return entries
 
 
-def remove_runtime_frames(error: BaseException) -> None:
+def _remove_runtime_frames(error: BaseException) -> None:
     """Remove the runtime's frames from `error` and from every exception chained to it."""
     pending: list[BaseException | None] = [error]
     visited_ids: set[int] = set()
@@ -72,7 +75,7 @@ def _format_failure(error: BaseException) -> str:
     return "".join(summary.format()).replace(f'File "{PROJECT_PREFIX}', 'File "')
 
 
-def print_failure(error: BaseException) -> None:
+def _print_failure(error: BaseException) -> None:
     if sys.excepthook is not sys.__excepthook__ and not isinstance(error, SystemExit):
         with suppress(BaseException):
             sys.excepthook(type(error), error, error.__traceback__)
@@ -102,11 +105,18 @@ def _find_location(error: BaseException) -> tuple[str | None, int | None]:
     return None, None
 
 
-def describe_failure(error: BaseException) -> dict[str, str | int | None]:
+def report_failure(error: BaseException) -> str:
+    """Print the traceback of `error`, and return its description as JSON."""
+    _remove_runtime_frames(error)
+    facts = capture_failure_facts(error, PROJECT_DIRECTORY)
+    with StandardModules():
+        _print_failure(error)
     file_name, line = _find_location(error)
-    return {
+    description = {
         "errorType": type(error).__name__,
         "errorMessage": _get_message(error),
         "errorFile": file_name,
         "errorLine": line,
+        "errorFacts": facts,
     }
+    return json.dumps(description)

@@ -1,7 +1,11 @@
 """Commands from Python to the worker that hosts the interpreter."""
 
 from posix import write as write_descriptor
-from typing import NoReturn
+
+# Importing typing would slow Python's start, and annotations are evaluated lazily.
+TYPE_CHECKING = False
+if TYPE_CHECKING:
+    from typing import NoReturn
 
 # The worker opens this descriptor. Each write is one command: a name, a space and an argument.
 COMMAND_DESCRIPTOR = 3

@@ -1,9 +1,13 @@
 """The C cache wrapper overflows the engine's stack a few hundred calls deep; Python's does not."""
 
 import sys
-from collections.abc import Callable
 from importlib import import_module
-from typing import Any
+
+# typing imports functools, so it cannot be imported while functools is being patched.
+TYPE_CHECKING = False
+if TYPE_CHECKING:
+    from collections.abc import Callable
+    from typing import Any
 
 
 def _compensate_depth(function: Callable[..., Any]) -> Callable[..., Any]:

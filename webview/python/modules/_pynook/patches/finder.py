@@ -2,13 +2,17 @@
 
 import os
 import sys
-from collections.abc import Sequence
 from importlib import import_module
 from importlib.machinery import ModuleSpec, PathFinder
 from types import ModuleType
-from typing import Any
 
 from _pynook.layout import PROJECT_DIRECTORY, PROJECT_PREFIX
+
+# Importing typing would slow Python's start, and annotations are evaluated lazily.
+TYPE_CHECKING = False
+if TYPE_CHECKING:
+    from collections.abc import Sequence
+    from typing import Any
 
 # Each value names the function, in this package, that receives the imported module.
 PATCHES = {

@@ -1,7 +1,6 @@
 """Emscripten's sleep is a busy loop, which drains the battery and counts as CPU time."""
 
-from operator import index
-from typing import Any
+from types import ModuleType
 
 from _pynook import host
 
@@ -9,14 +8,12 @@ from _pynook import host
 MAX_SECONDS = 2**63 / 1e9
 
 
-def patch_time(time: Any) -> None:
+def patch_time(time: ModuleType) -> None:
     builtin_sleep = time.sleep
 
-    def sleep(seconds: Any, /) -> None:
-        is_number = isinstance(seconds, float) or hasattr(seconds, "__index__")
-        duration = seconds if isinstance(seconds, float) or not is_number else index(seconds)
-        if is_number and 0 < duration < MAX_SECONDS:
-            host.sleep(float(duration))
+    def sleep(seconds: float, /) -> None:
+        if isinstance(seconds, int | float) and 0 < seconds < MAX_SECONDS:
+            host.sleep(float(seconds))
         else:
             # The builtin raises CPython's error for an invalid duration.
             builtin_sleep(seconds)
@@ -24,4 +21,4 @@ def patch_time(time: Any) -> None:
     sleep.__doc__ = builtin_sleep.__doc__
     sleep.__module__ = "time"
     sleep.__qualname__ = "sleep"
-    time.sleep = sleep
+    vars(time)["sleep"] = sleep
