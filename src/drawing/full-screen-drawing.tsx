@@ -63,6 +63,7 @@ export function FullScreenDrawing({
             <PlaybackButton playback={playback} />
           </Header>
           <View
+            testID="full-screen-paper"
             onLayout={handleLayout}
             style={[styles.paper, { backgroundColor: picture.background }]}
           >

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 const id = z.int().nonnegative();
-const text = z.string().max(4000);
+const text = z.string();
 
 const formSchema = z.enum(["list", "tuple", "set", "dict", "object"]);
 
