@@ -2,10 +2,13 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
+import { shallow } from "zustand/shallow";
 import { type Camera, formatViewBox, type Size } from "./camera";
 import { CursorView, FigureView } from "./figure-view";
 import type { Picture } from "./player";
 import type { Layer } from "./scene";
+
+const MAX_RECENT_LAYER_COUNT = 8;
 
 interface PictureViewProps {
   picture: Picture;
@@ -14,36 +17,59 @@ interface PictureViewProps {
 }
 
 /**
- * On a phone, any change repaints a whole `Svg`. The last layer and the turtles, which change in
- * every frame, therefore have an `Svg` of their own above the other layers.
+ * On a phone, any change repaints a whole `Svg`, and each one holds a bitmap. The layers are
+ * therefore split among three, of which the largest changes least often.
  */
 export function PictureView({ picture, camera, size }: PictureViewProps): ReactNode {
-  const svgProps = { ...size, viewBox: formatViewBox(camera, size) };
+  const { layers, partialLine, cursors } = picture;
   // Keeps lines visible in a reduced drawing. A power of two changes, and re-renders, rarely.
   const minLineWidth = Math.max(1, 2 ** Math.round(Math.log2(0.6 / camera.scale)));
-  const lastLayer = picture.layers.at(-1);
+  const sheetProps = { ...size, viewBox: formatViewBox(camera, size), minLineWidth };
+  const lastIndex = Math.max(0, layers.length - 1);
+  const recentIndex = lastIndex - (lastIndex % MAX_RECENT_LAYER_COUNT);
   return (
-    <View testID="drawing-picture" style={styles.picture}>
-      <View style={styles.picture}>
-        <Svg {...svgProps}>
-          {picture.layers.slice(0, -1).map((layer, index) => (
-            <LayerView key={index} layer={layer} minLineWidth={minLineWidth} />
-          ))}
-        </Svg>
-      </View>
-      <View style={styles.picture}>
-        <Svg {...svgProps}>
-          {lastLayer && <LayerView layer={lastLayer} minLineWidth={minLineWidth} />}
-          {picture.partialLine && (
-            <FigureView figure={picture.partialLine} minLineWidth={minLineWidth} />
-          )}
-          {picture.cursors.map((cursor) => (
-            <CursorView key={cursor.id} cursor={cursor} />
-          ))}
-        </Svg>
-      </View>
+    <View testID="drawing-picture" style={styles.sheet}>
+      <Sheet {...sheetProps} layers={layers.slice(0, recentIndex)} />
+      <Sheet {...sheetProps} layers={layers.slice(recentIndex, lastIndex)} />
+      <Sheet {...sheetProps} layers={layers.slice(lastIndex)}>
+        {partialLine && <FigureView figure={partialLine} minLineWidth={minLineWidth} />}
+        {cursors.map((cursor) => (
+          <CursorView key={cursor.id} cursor={cursor} />
+        ))}
+      </Sheet>
     </View>
   );
+}
+
+interface SheetProps extends Size {
+  viewBox: string;
+  minLineWidth: number;
+  layers: Layer[];
+  children?: ReactNode;
+}
+
+// Memoised, so that a frame neither reconciles nor repaints the sheets that have not changed.
+const Sheet = memo(function Sheet(props: SheetProps): ReactNode {
+  const { layers, minLineWidth, children, ...svgProps } = props;
+  if (layers.length === 0 && children === undefined) {
+    return null;
+  }
+  return (
+    <View style={styles.sheet}>
+      <Svg {...svgProps}>
+        {layers.map((layer, index) => (
+          <LayerView key={index} layer={layer} minLineWidth={minLineWidth} />
+        ))}
+        {children}
+      </Svg>
+    </View>
+  );
+}, areSheetPropsEqual);
+
+function areSheetPropsEqual(previous: SheetProps, next: SheetProps): boolean {
+  const { layers: previousLayers, ...previousOthers } = previous;
+  const { layers: nextLayers, ...nextOthers } = next;
+  return shallow(previousOthers, nextOthers) && shallow(previousLayers, nextLayers);
 }
 
 interface LayerViewProps {
@@ -63,5 +89,5 @@ const LayerView = memo(function LayerView({ layer, minLineWidth }: LayerViewProp
 });
 
 const styles = StyleSheet.create({
-  picture: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
+  sheet: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
 });

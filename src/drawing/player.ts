@@ -6,8 +6,9 @@ import { type Layer, Scene } from "./scene";
 
 /** A longer animation is accelerated to fit. */
 export const MAX_ANIMATION_MS = 15_000;
-/** Bounds the work of one frame, so that Stop responds while a large drawing appears. */
-const MAX_COMMANDS_PER_FRAME = 2000;
+/** These bound the work of one frame, so that Stop responds while a large drawing appears. */
+const MAX_COMMANDS_PER_FRAME = 20_000;
+const MAX_NEW_FIGURES_PER_FRAME = 1000;
 
 /** What to render at one moment. */
 export interface Picture {
@@ -33,6 +34,7 @@ export class Player {
   advance(drawing: Drawing, elapsedMs: number): Picture {
     const rate = Math.max(1, drawing.durationMs / MAX_ANIMATION_MS);
     const endCount = this.commandCount + MAX_COMMANDS_PER_FRAME;
+    const endFigureCount = this.scene.figureCount + MAX_NEW_FIGURES_PER_FRAME;
     let availableMs = this.progressMs + elapsedMs * rate;
     this.progressMs = 0;
     for (const command of drawing.commands.slice(this.commandCount, endCount)) {
@@ -42,6 +44,9 @@ export class Player {
       }
       availableMs -= getDurationMs(command);
       this.applyCommand(command);
+      if (this.scene.figureCount >= endFigureCount) {
+        break;
+      }
     }
     return this.getPicture(drawing);
   }

@@ -5,8 +5,8 @@ import { COORDINATES_PER_SEGMENT, createLineFigure, type Figure } from "./figure
 /** Each figure and each turtle is a native view, so their number is bounded. */
 export const MAX_FIGURE_COUNT = 20_000;
 const MAX_TURTLE_COUNT = 2000;
-const MAX_SEGMENTS_PER_FIGURE = 100;
-const FIGURES_PER_LAYER = 64;
+const MAX_SEGMENTS_PER_FIGURE = 32;
+const FIGURES_PER_LAYER = 32;
 
 /** Consecutive figures. A layer keeps its identity until one of them changes. */
 export type Layer = (Figure | null)[];
@@ -14,10 +14,10 @@ export type Layer = (Figure | null)[];
 /** The state of the paper after some commands. Applying a command costs constant time. */
 export class Scene {
   background = "#ffffff";
+  figureCount = 0;
   readonly cursors = new Map<number, Cursor>();
   /** In paint order. An erased figure leaves null, so that the other indexes stay valid. */
   private readonly figures: (Figure | null)[] = [];
-  private figureCount = 0;
   /** For each turtle, the figure index of each of its marks. */
   private readonly marks = new Map<number, (number | null)[]>();
   private layers: Layer[] = [];

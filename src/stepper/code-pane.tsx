@@ -1,9 +1,8 @@
-import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { CodeLine } from "@/code-view/code-line";
 import { type CodeToken, highlightPython } from "@/code-view/highlight-python";
-import { HighlightedLine } from "@/code-view/highlighted-line";
-import { CodeText } from "@/components/ui/code-text";
 import { Text } from "@/components/ui/text";
 import type { ProgramFile } from "@/runner/python-runner";
 import { CODE_LINE_HEIGHT_RATIO, fontSizes, spacing } from "@/styles/tokens";
@@ -11,7 +10,8 @@ import type { SourceLocation } from "./describe-step";
 
 /** The advance of a JetBrains Mono character, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;
-const ROW_PADDING = spacing[48];
+/** The width of a row beyond its characters. */
+const ROW_PADDING = 56;
 const MAX_COLUMN_COUNT = 400;
 
 interface Listing {
@@ -118,10 +118,9 @@ function CodeLines({
   }, [currentLine, rowHeight, viewportHeight, lines.length]);
 
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1, minWidth }}>
+    <ScrollView horizontal contentContainerStyle={{ flexGrow: 1, minWidth }}>
       <FlatList
         ref={list}
-        tabIndex={0}
         data={lines}
         windowSize={5}
         initialNumToRender={20}
@@ -131,68 +130,36 @@ function CodeLines({
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = nativeEvent.contentOffset.y;
         }}
-        renderItem={({ item, index }) => (
-          <CodeRow
-            tokens={item}
-            lineNumber={String(index + 1).padStart(digitCount)}
-            isCurrent={index + 1 === currentLine}
-            hasFailed={hasFailed && index + 1 === currentLine}
-            height={rowHeight}
-          />
-        )}
+        renderItem={({ item, index }) => {
+          const isCurrent = index + 1 === currentLine;
+          const isFailed = isCurrent && hasFailed;
+          return (
+            <View
+              testID={isCurrent ? "current-line" : undefined}
+              style={[styles.row, isFailed && styles.failedRow, { height: rowHeight }]}
+            >
+              <CodeLine
+                tokens={item}
+                lineNumber={index + 1}
+                digitCount={digitCount}
+                isCurrent={isCurrent && !isFailed}
+              />
+              {isCurrent && <View style={[styles.marker, isFailed && styles.failedMarker]} />}
+            </View>
+          );
+        }}
       />
     </ScrollView>
   );
 }
-
-interface CodeRowProps {
-  tokens: CodeToken[];
-  lineNumber: string;
-  isCurrent: boolean;
-  hasFailed: boolean;
-  height: number;
-}
-
-const CodeRow = memo(function CodeRow({
-  tokens,
-  lineNumber,
-  isCurrent,
-  hasFailed,
-  height,
-}: CodeRowProps): ReactNode {
-  return (
-    <View
-      testID={isCurrent ? "current-line" : undefined}
-      style={[styles.row, isCurrent && styles.current, hasFailed && styles.failed, { height }]}
-    >
-      <CodeText
-        fontSize={fontSizes.code}
-        style={[styles.lineNumber, isCurrent && styles.currentLineNumber]}
-      >
-        {lineNumber}
-      </CodeText>
-      <View style={styles.code}>
-        <HighlightedLine tokens={tokens} />
-      </View>
-    </View>
-  );
-});
 
 const styles = StyleSheet.create(({ colors }) => ({
   band: { paddingBottom: spacing[12], borderBottomWidth: 1, borderBottomColor: colors.border },
   column: { flex: 1, borderRightWidth: 1, borderRightColor: colors.border },
   fill: { flex: 1 },
   fileName: { paddingHorizontal: spacing[16], paddingBottom: spacing[6] },
-  row: {
-    flexDirection: "row",
-    overflow: "hidden",
-    paddingLeft: spacing[12],
-    borderLeftWidth: spacing[4],
-    borderLeftColor: "transparent",
-  },
-  current: { backgroundColor: colors.currentLine, borderLeftColor: colors.accent },
-  failed: { backgroundColor: colors.errorSurface, borderLeftColor: colors.error },
-  lineNumber: { color: colors.lineNumber, paddingRight: spacing[8] },
-  currentLineNumber: { color: colors.text },
-  code: { paddingLeft: spacing[8], borderLeftWidth: 1, borderLeftColor: colors.border },
+  row: { overflow: "hidden" },
+  failedRow: { backgroundColor: colors.errorSurface },
+  marker: { position: "absolute", width: 3, height: "100%", backgroundColor: colors.accent },
+  failedMarker: { backgroundColor: colors.error },
 }));

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Footer } from "@/components/ui/footer";
-import { colors } from "@/styles/tokens";
+import { colors, sizes } from "@/styles/tokens";
 
 /** The slider builds an array of its stops in every render, so a longer trace has none. */
 const MAX_SLIDER_STOP_COUNT = 1000;
@@ -54,7 +54,7 @@ export function StepControls({
             onSlidingStart={() => setDragStartIndex(stepIndex)}
             onValueChange={(index) => onChange(Math.round(index))}
             onSlidingComplete={finishDrag}
-            style={styles.slider}
+            style={{ height: sizes.touchTarget }}
           />
         </View>
         <View style={isOneRow && styles.half}>
@@ -78,8 +78,7 @@ export function StepControls({
   );
 }
 
-const styles = StyleSheet.create(({ sizes, spacing }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   oneRow: { flexDirection: "row", alignItems: "center", gap: spacing[16] },
   half: { flex: 1 },
-  slider: { height: sizes.touchTarget },
 }));

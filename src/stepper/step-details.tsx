@@ -7,7 +7,7 @@ import { CallStack } from "./call-stack";
 import { describeStep, formatFrameName } from "./describe-step";
 import { StepOutput } from "./step-output";
 import { StepSummary } from "./step-summary";
-import { getOutputTail, type StackEntry, type Step, type Trace } from "./trace";
+import type { StackEntry, Step, Trace } from "./trace";
 import { isExpandable, listValueRows, listVariableRows, type VariableRow } from "./variable-rows";
 import { VariableTable } from "./variable-table";
 
@@ -43,7 +43,7 @@ export function StepDetails({
   }
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <StepSummary description={describeStep(step, trace.steps.length)} />
       {trace.drawing && (
         <>
@@ -64,7 +64,7 @@ export function StepDetails({
         />
       )}
       {isInCall && <CallStack step={step} selectedEntry={selectedEntry} onSelect={onSelectEntry} />}
-      <StepOutput tail={getOutputTail(trace, step)} />
+      <StepOutput trace={trace} step={step} />
     </ScrollView>
   );
 }

@@ -3,7 +3,8 @@ import { parseJsonLines } from "@/drawing/parse-json-lines";
 import type { RunResult } from "@/runner/python-runner";
 import {
   type Frame,
-  MAX_OUTPUT_LENGTH,
+  MAX_MEAN_LINE_LENGTH,
+  MAX_OUTPUT_LINE_COUNT,
   type OutputChunk,
   type StackEntry,
   type Step,
@@ -16,7 +17,7 @@ import { createValue, type TraceValue, UNKNOWN_VALUE } from "./trace-value";
 /** Equals the limit in the tracer, which a program can bypass. */
 export const MAX_STEP_COUNT = 10_000;
 /** More output than this between two steps can never be shown, as only the tail is. */
-const MAX_CHUNK_LENGTH = 2 * MAX_OUTPUT_LENGTH;
+const MAX_CHUNK_LENGTH = 2 * MAX_OUTPUT_LINE_COUNT * MAX_MEAN_LINE_LENGTH;
 
 /** Collects the events of one traced run, which must be passed in program order. */
 export class TraceBuilder {

@@ -57,19 +57,20 @@ export interface Trace {
   drawing: Drawing | null;
 }
 
-export const MAX_OUTPUT_LENGTH = 1500;
-const MAX_OUTPUT_LINE_COUNT = 12;
+export const MAX_OUTPUT_LINE_COUNT = 500;
+/** Bounds the characters of a tail whose lines are very long. */
+export const MAX_MEAN_LINE_LENGTH = 80;
 
 export interface OutputTail {
   chunks: OutputChunk[];
   isCut: boolean;
 }
 
-/** Returns the end of the output at `step`, at a cost that does not depend on the trace's length. */
-export function getOutputTail({ output }: Trace, step: Step): OutputTail {
+/** Returns the last `lineCount` lines of the output at `step`, without reading the earlier ones. */
+export function getOutputTail({ output }: Trace, step: Step, lineCount: number): OutputTail {
   const chunks: OutputChunk[] = [];
-  let remainingLength = MAX_OUTPUT_LENGTH;
-  let remainingLineCount = MAX_OUTPUT_LINE_COUNT;
+  let remainingLength = lineCount * MAX_MEAN_LINE_LENGTH;
+  let remainingLineCount = lineCount;
   for (let index = step.outputChunkCount - 1; index >= 0; index -= 1) {
     const { stream, text: wholeText } = output[index] ?? { stream: "stdout", text: "" };
     const text = chunks.length === 0 ? wholeText.replace(/\n$/, "") : wholeText;

@@ -98,7 +98,11 @@ function RowCells({ row: { label, value, change, depth } }: { row: ValueRow }): 
       <CodeText tone={depth > 0 ? "muted" : "default"} style={styles.label(depth)}>
         {label}
       </CodeText>
-      <CodeText tone={isMarked ? "accent" : "default"} style={styles.value}>
+      <CodeText
+        tone={isMarked ? "accent" : "default"}
+        numberOfLines={isExpandable(value) ? 2 : undefined}
+        style={styles.value}
+      >
         {isMarked && (
           <CodeText tone="muted">{isPreviousShown ? `${previousText} → ` : "→ "}</CodeText>
         )}
@@ -122,7 +126,7 @@ const styles = StyleSheet.create(({ colors }) => ({
   },
   nested: { backgroundColor: colors.page },
   pressed: { backgroundColor: colors.pressed },
-  label: (depth: number) => ({ minWidth: Math.max(0, 76 - spacing[12] * depth), maxWidth: "40%" }),
+  label: (depth: number) => ({ minWidth: Math.max(0, 64 - spacing[12] * depth), maxWidth: "40%" }),
   value: { flex: 1 },
   typeName: { maxWidth: "25%" },
 }));

@@ -5,7 +5,7 @@ src/stepper/trace-line.ts describes the format.
 
 import json
 from collections.abc import Iterable
-from types import FrameType, ModuleType
+from types import FrameType, FunctionType, ModuleType
 from typing import Any
 
 from _pynook import host
@@ -137,6 +137,8 @@ def _select_variables(
         (name, value)
         for name, value in items
         if type(name) is str
+        # This test is a shortcut for the 100 names that `from turtle import *` binds.
+        and (has_definitions or type(value) is not FunctionType or value.__name__ != name)
         and not name.startswith(("__", "."))
         and (has_definitions or not _is_definition(name, value))
     ]

@@ -1,7 +1,7 @@
 """Formats the values that have no children, without executing user code."""
 
 import math
-from types import ModuleType
+from types import BuiltinFunctionType, FunctionType, MethodType, ModuleType
 from typing import Any
 
 from _pynook.trace_types import get_class_name, get_definition_name, get_module_name
@@ -9,19 +9,29 @@ from _pynook.trace_types import get_class_name, get_definition_name, get_module_
 MAX_TEXT_LENGTH = 200
 _MAX_INTEGER_BITS = 660
 
-# The `__repr__` of exactly these classes formats no other object that a program can supply.
+# The `__repr__` of exactly these classes formats no object of the program's, except a `tzinfo`.
 _SAFE_REPR_CLASSES = {
     ("builtins", "NoneType"),
     ("builtins", "bool"),
     ("builtins", "complex"),
     ("builtins", "ellipsis"),
     ("datetime", "date"),
+    ("datetime", "datetime"),
+    ("datetime", "time"),
     ("datetime", "timedelta"),
     ("decimal", "Decimal"),
     ("fractions", "Fraction"),
     ("pathlib", "PosixPath"),
     ("turtle", "Vec2D"),
 }
+_SCALAR_BASES = (int, float, str, bytes, bytearray, range, type)
+_DEFINITION_CLASSES = (BuiltinFunctionType, FunctionType, MethodType, ModuleType)
+
+
+def can_be_scalar(cls: type) -> bool:
+    """Returns False if `format_scalar` returns None for every instance of `cls`."""
+    is_listed = (get_module_name(cls), get_class_name(cls)) in _SAFE_REPR_CLASSES
+    return is_listed or issubclass(cls, _SCALAR_BASES + _DEFINITION_CLASSES)
 
 
 def format_scalar(value: Any, is_library_class: bool) -> str | None:

@@ -10,7 +10,7 @@ from collections.abc import Iterable
 from itertools import chain, islice
 from typing import Any
 
-from _pynook.trace_text import MAX_TEXT_LENGTH, format_scalar
+from _pynook.trace_text import MAX_TEXT_LENGTH, can_be_scalar, format_scalar
 from _pynook.trace_types import (
     AttributeReader,
     get_class_name,
@@ -48,9 +48,9 @@ class _ClassLayout:
         self.reader = AttributeReader(cls)
         matches = (match for match in _COLLECTION_FORMS if issubclass(cls, match[0]))
         self.base, self.form = next(matches, (None, "object"))
-        self.is_builtin_collection = cls is self.base
         namespaces = get_class_namespaces(cls)
         self.is_enum = get_module_name(type(cls)) == "enum"
+        self.can_be_leaf = self.is_enum or can_be_scalar(cls)
         fields = next((names["_fields"] for names in namespaces if "_fields" in names), None)
         self.tuple_fields = fields if self.base is tuple and type(fields) is tuple else None
 
@@ -66,18 +66,26 @@ class ValueTable:
         self._scalar_ids: dict[int, int] = {}
         self._retained_scalars: list[object] = []
         self._container_budget = 0
+        # Maps `id(value)` to an entry id within one step, as frames often share a value.
+        self._step_value_ids: dict[int, int] = {}
+
+    def begin_step(self) -> None:
+        """Forgets the state of every mutable value."""
+        self._step_value_ids.clear()
 
     def describe_value(self, value: object) -> int:
         """Returns the id of the entry for the present state of `value`."""
         entry_id = self._scalar_ids.get(id(value))
-        if entry_id is not None:
-            return entry_id
-        self._container_budget = MAX_CONTAINERS_PER_VALUE
-        return self._describe_uncached(value, ())
+        if entry_id is None:
+            entry_id = self._step_value_ids.get(id(value))
+        if entry_id is None:
+            self._container_budget = MAX_CONTAINERS_PER_VALUE
+            entry_id = self._step_value_ids[id(value)] = self._describe_uncached(value, ())
+        return entry_id
 
     def _describe_uncached(self, value: Any, ancestor_ids: tuple[int, ...]) -> int:
         layout = self._get_layout(type(value))
-        text = None if layout.is_builtin_collection else self._format_leaf(value, layout)
+        text = self._format_leaf(value, layout) if layout.can_be_leaf else None
         if text is not None:
             entry_id = self._intern_entry((layout.name, text))
             self._cache_scalar(value, entry_id)
@@ -141,6 +149,8 @@ def _is_small_scalar(value: Any) -> bool:
 
 def _read_children(value: Any, layout: _ClassLayout, limit: int) -> tuple[str, int, list[Any]]:
     """Returns the form and length of `value`, and at most `limit` of its items or pairs."""
+    if layout.cls is list:
+        return "list", len(value), value[:limit]
     if layout.base is None:
         attributes = list(layout.reader.read_attributes(value).items())
         if layout.is_library_class:

@@ -27,15 +27,23 @@ class Canvas:
         self._stream_length = 0
 
     def send(self, op: str, **fields: object) -> None:
-        if self.is_full:
-            return
+        if not self.is_full:
+            self._write_line(_encode_json({"op": op, **fields}))
+
+    def send_pose(self, op: str, turtle_id: int, point: Point, angle: float, ms: float) -> None:
+        """Equivalent to `send` but faster, for the two commands that make up most of a drawing."""
+        if not self.is_full:
+            x, y = self.to_pixels(point)
+            pose = f'"x":{x},"y":{y},"angle":{round_pixels(angle)}'
+            self._write_line(f'{{"op":"{op}","turtle":{turtle_id},{pose},"ms":{ms}}}')
+
+    def _write_line(self, line: str) -> None:
         self._command_count += 1
         if self._command_count >= MAX_COMMAND_COUNT or self._stream_length >= MAX_STREAM_LENGTH:
             self.is_full = True
-            op, fields = "limit", {}
-        line = _encode_json({"op": op, **fields}) + "\n"
+            line = _encode_json({"op": "limit"})
         self._stream_length += len(line)
-        host.write("drawing", line)
+        host.write("drawing", line + "\n")
 
     def to_pixels(self, point: Point) -> Point:
         return round_pixels(point[0] * self.x_scale), round_pixels(-point[1] * self.y_scale)
@@ -45,4 +53,7 @@ class Canvas:
 
 
 def round_pixels(value: float) -> float:
-    return round(max(-MAX_COORDINATE, min(float(value), MAX_COORDINATE)), 2)
+    pixels = float(value)
+    if abs(pixels) > MAX_COORDINATE:
+        return MAX_COORDINATE if pixels > 0 else -MAX_COORDINATE
+    return round(pixels * 100) / 100

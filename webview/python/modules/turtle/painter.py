@@ -78,8 +78,7 @@ class Painter(PenNavigator):
         return self._mark_count - 1
 
     def _send_pose(self, op: str, duration_ms: float) -> None:
-        x, y = self.screen._canvas.to_pixels(self._position)
-        self._send(op, x=x, y=y, angle=round_pixels(-self._rotation), ms=duration_ms)
+        self.screen._canvas.send_pose(op, self._id, self._position, -self._rotation, duration_ms)
 
     def _show_move(self, start: Vec2D) -> None:
         self._travel(start, is_drawn=self._pen["pendown"])
