@@ -10,6 +10,7 @@ import { getPreferences, usePreferences } from "@/preferences/preferences-store"
 import type { Services } from "@/services/services";
 import { useServices } from "@/services/services-context";
 import { getStorage } from "@/storage/storage";
+import { AboutSection } from "./about/about-section";
 import { BackupSection } from "./backup-section";
 import { EditorSection } from "./editor-section";
 import { ProSection } from "./pro-section";
@@ -63,6 +64,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(isOn) => setAnalyticsConsent(services, isOn)}
           />
         </SettingsSection>
+        <AboutSection />
       </ScrollView>
     </Screen>
   );

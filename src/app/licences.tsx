@@ -1,0 +1,3 @@
+import { LicencesScreen } from "@/settings/about/licences-screen";
+
+export default LicencesScreen;
