@@ -1,4 +1,3 @@
 total = 0
 count = 0
-line = input("Rating, or done: ")
-# Keep reading until "done".
+# Read lines until one is "done".

@@ -12,12 +12,12 @@ for i in range(3):
 lines.append(down)
 lines.append(up)
 
-open_rows = [r for r in board if "." in r]
+squares = board[0] + board[1] + board[2]
 if ["X", "X", "X"] in lines:
     print("X wins")
 elif ["O", "O", "O"] in lines:
     print("O wins")
-elif len(open_rows) > 0:
+elif "." in squares:
     print("Play on")
 else:
     print("Draw")

@@ -7,4 +7,5 @@ cities = {
 code = input("Code: ")
 
 code = code.upper()
-print(cities.get(code, "Unknown airport"))
+fallback = "Unknown airport"
+print(cities.get(code, fallback))

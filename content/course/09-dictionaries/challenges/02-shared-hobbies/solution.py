@@ -1,7 +1,8 @@
 first = input("Yours: ").split()
 second = input("Theirs: ").split()
 
-shared = sorted(set(first) & set(second))
+both = set(first) & set(second)
+shared = sorted(both)
 if len(shared) == 0:
     print("Nothing yet")
 else:

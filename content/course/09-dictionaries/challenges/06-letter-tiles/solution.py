@@ -3,7 +3,8 @@ word = input("Word: ")
 
 counts = {}
 for tile in tiles:
-    counts[tile] = counts.get(tile, 0) + 1
+    so_far = counts.get(tile, 0)
+    counts[tile] = so_far + 1
 
 missing = []
 for letter in word:

@@ -4,7 +4,7 @@ while True:
     except ValueError:
         print("Not a whole number")
     else:
-        if stars >= 1 and stars <= 5:
+        if 1 <= stars <= 5:
             break
         print("From 1 to 5")
 

@@ -1,3 +1,1 @@
-answer = input("Stars: ")
-
 # Keep asking until the rating is valid.

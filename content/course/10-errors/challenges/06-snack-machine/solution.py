@@ -10,7 +10,7 @@ try:
     price = prices[snack]
     quantity = int(answer)
     if quantity < 1:
-        raise ValueError("quantity below 1")
+        raise ValueError("below 1")
     print("Pay", price * quantity)
 except KeyError:
     print("No such snack")

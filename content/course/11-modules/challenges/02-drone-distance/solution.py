@@ -7,5 +7,6 @@ x2, y2 = [int(n) for n in end]
 
 across = x2 - x1
 up = y2 - y1
-distance = math.sqrt(across**2 + up**2)
+squared = across ** 2 + up ** 2
+distance = math.sqrt(squared)
 print(f"{distance:.1f}")

@@ -10,18 +10,18 @@ for piece in pieces:
         continue
     days.add(day)
 
-best_length = 0
+longest = 0
 best_start = None
 for start in sorted(days):
     day = start
     while day in days:
         day += timedelta(days=1)
     length = (day - start).days
-    if length > best_length:
-        best_length = length
+    if length > longest:
+        longest = length
         best_start = start
 
-if best_length == 0:
+if longest == 0:
     print("No streak")
 else:
-    print(best_length, "from", best_start)
+    print(longest, "from", best_start)

@@ -3,15 +3,15 @@ from pathlib import Path
 
 def record_score(score):
     try:
-        with open("best.txt") as file:
-            best = int(file.read())
+        with open("best.txt") as f:
+            best = int(f.read())
         is_record = score > best
     except FileNotFoundError:
         is_record = True
 
     if is_record:
-        with open("best.txt", "w") as file:
-            file.write(str(score))
+        with open("best.txt", "w") as f:
+            f.write(str(score))
     return is_record
 
 

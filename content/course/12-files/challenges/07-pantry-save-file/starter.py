@@ -11,7 +11,8 @@ with open("pantry.json", "w") as f:
     f.write(input("File text: "))
 
 name = input("Food: ")
-update_stock(name, int(input("Change: ")))
+amount = int(input("Change: "))
+update_stock(name, amount)
 
 with open("pantry.json") as f:
     text = f.read()

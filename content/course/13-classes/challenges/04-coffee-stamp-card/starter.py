@@ -6,7 +6,8 @@ class StampCard:
 # Leave the code below as it is.
 cards = {}
 prices = []
-for name in input("Customers: ").split():
+names = input("Customers: ").split()
+for name in names:
     if name not in cards:
         cards[name] = StampCard()
     card = cards[name]

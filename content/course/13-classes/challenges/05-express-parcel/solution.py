@@ -13,7 +13,8 @@ class Express(Parcel):
     """A parcel with faster delivery."""
 
     def get_price(self):
-        return super().get_price() * 2 + 1
+        price = super().get_price()
+        return price * 2 + 1
 
     def get_days(self):
         if self.kg > 10:

@@ -4,7 +4,8 @@ class Length:
         self.inches = inches
 
     def get_inches(self):
-        return self.feet * 12 + self.inches
+        total = self.feet * 12
+        return total + self.inches
 
     def __add__(self, other):
         n = self.get_inches()
@@ -13,14 +14,15 @@ class Length:
 
     def __eq__(self, other):
         mine = self.get_inches()
-        return mine == other.get_inches()
+        theirs = other.get_inches()
+        return mine == theirs
 
 
 # Leave the code below as it is.
 def read_length():
     line = input("Length: ")
-    feet, inches = line.split()
-    return Length(int(feet), int(inches))
+    ft, inches = line.split()
+    return Length(int(ft), int(inches))
 
 
 a = read_length()

@@ -13,8 +13,8 @@ class Length:
 # Leave the code below as it is.
 def read_length():
     line = input("Length: ")
-    feet, inches = line.split()
-    return Length(int(feet), int(inches))
+    ft, inches = line.split()
+    return Length(int(ft), int(inches))
 
 
 a = read_length()

@@ -5,10 +5,12 @@ class Course:
         self.waiting = []
 
     def add_person(self, name):
-        known = self.booked + self.waiting
-        if name in known:
+        if name in self.booked:
             return
-        if len(self.booked) < self.seats:
+        if name in self.waiting:
+            return
+        taken = len(self.booked)
+        if taken < self.seats:
             self.booked.append(name)
         else:
             self.waiting.append(name)
@@ -18,14 +20,18 @@ class Course:
             self.waiting.remove(name)
         elif name in self.booked:
             self.booked.remove(name)
-            if len(self.waiting) > 0:
-                first = self.waiting.pop(0)
-                self.booked.append(first)
+            self.fill_seat()
+
+    def fill_seat(self):
+        if len(self.waiting) > 0:
+            first = self.waiting.pop(0)
+            self.booked.append(first)
 
 
 # Leave the code below as it is.
 course = Course(int(input("Seats: ")))
-for change in input("Changes: ").split():
+changes = input("Changes: ").split()
+for change in changes:
     if change[0] == "+":
         course.add_person(change[1:])
     else:

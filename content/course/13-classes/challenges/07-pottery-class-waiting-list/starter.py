@@ -13,7 +13,8 @@ class Course:
 
 # Leave the code below as it is.
 course = Course(int(input("Seats: ")))
-for change in input("Changes: ").split():
+changes = input("Changes: ").split()
+for change in changes:
     if change[0] == "+":
         course.add_person(change[1:])
     else:

@@ -1,6 +1,6 @@
 def find_pair(row):
     for i in range(len(row) - 1):
-        if row[i : i + 2] == "..":
+        if row[i] + row[i + 1] == "..":
             return i
     return None
 

@@ -9,7 +9,8 @@ def is_balanced(code):
         elif char in PAIRS:
             if len(stack) == 0:
                 return False
-            if stack.pop() != PAIRS[char]:
+            newest = stack.pop()
+            if newest != PAIRS[char]:
                 return False
     return len(stack) == 0
 

@@ -8,7 +8,8 @@ for amount in range(1, postage + 1):
     for stamp in stamps:
         rest = amount - stamp
         if rest in best:
-            options.append(best[rest] + 1)
+            count = best[rest] + 1
+            options.append(count)
     if len(options) > 0:
         best[amount] = min(options)
 

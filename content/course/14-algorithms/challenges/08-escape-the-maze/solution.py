@@ -22,7 +22,8 @@ while len(queue) > 0:
         (r, c + 1),
     ]
     for n in neighbours:
-        if n in floor and n not in moves:
+        is_new = n not in moves
+        if is_new and n in floor:
             moves[n] = count
             queue.append(n)
 
