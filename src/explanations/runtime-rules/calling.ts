@@ -1,6 +1,6 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { findBinding, findOccurrences, getBindings } from "@/explanations/source/bindings";
-import { insertAt, replaceRange } from "@/explanations/source/source-file";
+import { getLineNumber, insertAt, replaceRange } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asAttribute,
@@ -48,19 +48,6 @@ function diagnoseShadowedFunction(
   if (!variable || isIndexing || (!ownFunction && !failure.facts.builtinNames.includes(name))) {
     return undefined;
   }
-  if (name === "print" && variable.value) {
-    const text = `Line ${variable.node.line} has ‹print =›, which replaces the ‹print› function with a value. Call it without the ‹=›.`;
-    return {
-      cause: "print-assigned",
-      text,
-      edits: [
-        replaceRange(
-          variable.statement,
-          `print(${variable.value.text.replace(/^\(([^]*)\)$/, "$1")})`,
-        ),
-      ],
-    };
-  }
   const newName =
     [`my_${name}`, `${name}_value`].find(
       (candidate) => getBindings(callee.source, candidate).length === 0,
@@ -75,8 +62,32 @@ function diagnoseShadowedFunction(
   };
 }
 
+function diagnosePrintAssignment(
+  { node }: RuntimeFailure,
+  { name }: InvalidCall,
+): Diagnosis | undefined {
+  // The grammar reads `print = …` as a Python 2 statement, so it has no binding to look up.
+  const { source } = node;
+  const matches =
+    name === "print"
+      ? [...source.content.matchAll(/(?<=^[ \t]*)print *= *(?:\((.*)\)|(.*))$/gm)]
+      : [];
+  return (
+    matches[0] && {
+      cause: "print-assigned",
+      text: `Line ${getLineNumber(source, matches[0].index)} has ‹print =›, which replaces the ‹print› function with a value. Call it without the ‹=›.`,
+      edits: matches.map((match) =>
+        replaceRange(
+          { source, from: match.index, to: match.index + match[0].length },
+          `print(${match[1] ?? match[2]})`,
+        ),
+      ),
+    }
+  );
+}
+
 function diagnoseModuleCall(
-  _: RuntimeFailure,
+  { sources }: RuntimeFailure,
   { callee, name, type, positional }: InvalidCall,
 ): Diagnosis | undefined {
   if (type !== "module") {
@@ -90,7 +101,7 @@ function diagnoseModuleCall(
     ]).get(name) ?? (name === "random" && positional.length === 2 ? "randint" : name);
   const isKnown =
     /^(random|time|datetime|pprint|copy|getpass|turtle|decimal|fractions)$/.test(name) ||
-    _.sources.some(
+    sources.some(
       (source) => source.fileName === `${name}.py` && getBindings(source, name).length > 0,
     );
   return {
@@ -174,6 +185,7 @@ function diagnoseValueCall(failure: RuntimeFailure, call: InvalidCall): Diagnosi
 }
 
 export const CALLING_RULES: RuntimeRule[] = [
+  diagnosePrintAssignment,
   diagnoseShadowedFunction,
   diagnoseModuleCall,
   diagnoseMissingComma,

@@ -46,6 +46,18 @@ export function diagnoseShadowedModule(failure: RuntimeFailure): Diagnosis | und
   );
 }
 
+function diagnoseUnavailableModule(failure: RuntimeFailure): Diagnosis | undefined {
+  const [name, reason] = getGroups(failure, /^(\S+) is not available on a phone, because (.+)/);
+  const alternative =
+    name === "tkinter" ? " Use ‹input()› and ‹print()›, or draw with ‹turtle›." : "";
+  return name === undefined
+    ? undefined
+    : {
+        cause: "unavailable-module",
+        text: `‹${name}› is in the standard library on a computer, but it can't run on a phone, because ${reason}${alternative}`,
+      };
+}
+
 function diagnoseMissingModule(failure: RuntimeFailure): Diagnosis | undefined {
   const { sources, facts, statement } = failure;
   const [name] = getGroups(failure, /No module named '(.+?)'/);
@@ -75,16 +87,8 @@ function diagnoseMissingModule(failure: RuntimeFailure): Diagnosis | undefined {
         statement.text === `import ${name}` ? [replaceRange(statement, replacement)] : undefined,
     };
   }
-  if (facts.standardModules.includes(packageName) || /^(Tkinter|_\w+)$/.test(name)) {
-    const alternative = /tkinter/i.test(name)
-      ? " Use ‹input()› and ‹print()›, or draw with ‹turtle›."
-      : "";
-    return member
-      ? undefined
-      : {
-          cause: "unavailable-module",
-          text: `‹${name}› is in the standard library on a computer, but it needs things that a phone doesn't have, so it isn't available here.${alternative}`,
-        };
+  if (facts.standardModules.includes(packageName)) {
+    return undefined;
   }
   const candidate = findSimilarWord(name, [
     ...sources.filter((source) => source !== statement.source).map(getModuleName),
@@ -162,6 +166,7 @@ function diagnoseRelativeImport({ message, statement }: RuntimeFailure): Diagnos
 }
 
 export const IMPORT_RULES: RuntimeRule[] = [
+  diagnoseUnavailableModule,
   diagnoseMissingModule,
   diagnoseMissingMember,
   diagnoseRelativeImport,

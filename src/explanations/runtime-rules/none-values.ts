@@ -21,11 +21,18 @@ const IN_PLACE_METHOD =
   /^(sort|reverse|append|extend|insert|remove|clear|update|add|discard|shuffle)$/;
 
 /** The expressions whose values the failing operation used. */
-export function getInputs({ node }: RuntimeFailure): CodeNode[] {
+export function getInputs({ node, message }: RuntimeFailure): CodeNode[] {
   const operation = asOperation(node);
   const call = asCall(node);
   const subscript = asSubscript(node);
   const owner = asAttribute(node)?.owner;
+  if (
+    node.parent?.kind !== "BinaryExpression" &&
+    getSibling(node, -1)?.kind === "in" &&
+    message.endsWith("not iterable")
+  ) {
+    return [node];
+  }
   if (operation) {
     return [operation.left, operation.right];
   }

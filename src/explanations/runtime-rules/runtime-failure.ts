@@ -80,6 +80,17 @@ export function getValue(failure: RuntimeFailure, node: CodeNode): ValueSummary 
   return values.find((value) => value.code === text);
 }
 
+function getEvidentType(node: CodeNode): string | undefined {
+  if (node.kind === "Number") {
+    return node.text.includes(".") ? "float" : "int";
+  }
+  const calledName = asCall(node)?.name ?? "";
+  return (
+    TYPE_BY_NODE_KIND.get(node.kind) ??
+    RESULT_TYPES.find(([pattern]) => pattern.test(calledName))?.[1]
+  );
+}
+
 function findArgument(
   failure: RuntimeFailure,
   definition: CodeNode,
@@ -105,7 +116,25 @@ function findPreviousExpression(failure: RuntimeFailure, node: CodeNode): CodeNo
     if (binding?.kind === "parameter") {
       return findArgument(failure, binding.scope, node.text);
     }
-    return binding?.kind === "assignment" ? binding.value : undefined;
+    const value = binding?.kind === "assignment" ? binding.value : undefined;
+    const actualType = getValue(failure, node)?.type;
+    const assignedType = value && getEvidentType(value);
+    const isStale =
+      actualType &&
+      assignedType &&
+      actualType !== assignedType &&
+      !(isNumberType(actualType) && isNumberType(assignedType));
+    // A value of another type came from an assignment further down a loop or in another branch.
+    const others = isStale
+      ? getBindings(node.source, node.text).filter(
+          (other) =>
+            other.scope === binding?.scope &&
+            other.kind === "assignment" &&
+            other.value &&
+            (getEvidentType(other.value) ?? actualType) === actualType,
+        )
+      : [];
+    return isStale ? others.at(-1)?.value : value;
   }
   if (/^self\.\w+$/.test(node.text)) {
     const owner = findAncestor(node, "ClassDefinition");
@@ -154,13 +183,11 @@ export function getType(failure: RuntimeFailure, node: CodeNode, depth = 0): str
   const trace = traceValue(failure, node);
   const origin = trace.at(-1) ?? node;
   const operation = asOperation(origin);
-  const knownType = getValue(failure, node)?.type ?? TYPE_BY_NODE_KIND.get(origin.kind);
+  const knownType = getValue(failure, node)?.type ?? getEvidentType(origin);
   if (knownType !== undefined || depth > MAX_TRACE_DEPTH) {
     return knownType;
   }
-  if (origin.kind === "Number") {
-    return origin.text.includes(".") ? "float" : "int";
-  }
+
   if (operation && /^[-+*/%]+$/.test(operation.operator)) {
     const types = [operation.left, operation.right].map((side) =>
       getType(failure, side, depth + 1),
@@ -169,7 +196,7 @@ export function getType(failure: RuntimeFailure, node: CodeNode, depth = 0): str
     const numberType = operation.operator === "/" || types.includes("float") ? "float" : types[0];
     return sequenceType && /^[+*%]$/.test(operation.operator) ? sequenceType : numberType;
   }
-  return RESULT_TYPES.find(([pattern]) => pattern.test(asCall(origin)?.name ?? ""))?.[1];
+  return undefined;
 }
 
 /** A clause such as "‹age› is text (‹'20'›)". `type` is Python's word for it, when it gave one. */

@@ -166,6 +166,12 @@ export const ASSIGNMENT_RULES: SyntaxRule[] = [
     text: (_, name) =>
       `‹global ${name}› is a statement of its own. Give ‹${name}› its value after it.`,
   }),
+  createRewriteRule({
+    cause: "joined-assignments",
+    pattern: buildPattern`(?<=^${NAME} ?= ?[^()[\]{}=]+(?:=[^()[\]{}=]+)*)(?:,| and) *(?=${NAME} ?=[^=])`,
+    replacement: "; ",
+    text: "Each assignment is an instruction of its own. Put them on separate lines, or separate them with a semicolon ‹;›.",
+  }),
   diagnoseInvalidName,
   diagnoseInvalidTarget,
 ];

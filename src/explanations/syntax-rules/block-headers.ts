@@ -118,7 +118,11 @@ function diagnoseStrayColon(failure: SyntaxFailure): Diagnosis | undefined {
   }
   const name = buildPattern`^(${NAME})\s*(?:\([^()<>]*\))?:$`.exec(statement.code)?.[1];
   const keyword = /^[A-Z]/.test(name ?? "") && next.code.startsWith("def ") ? "class" : "def";
-  if (!name || (keyword === "def" && !statement.code.includes("("))) {
+  if (
+    !name ||
+    (name.startsWith("def") && failure.masked.split(name).length === 2) ||
+    (keyword === "def" && !statement.code.includes("("))
+  ) {
     return undefined;
   }
   return {

@@ -8,7 +8,7 @@ import { BRACKET_RULES } from "./brackets";
 import { DEFINITION_RULES } from "./definitions";
 import { INDENTATION_RULES } from "./indentation";
 import { MISPLACED_STATEMENT_RULES } from "./misplaced-statements";
-import { OPERATOR_RULES } from "./operators";
+import { OPERATOR_RULES, diagnoseMissingOperand } from "./operators";
 import { OTHER_LANGUAGE_RULES } from "./other-languages";
 import { PASTED_TEXT_RULES } from "./pasted-text";
 import { QUOTE_RULES } from "./quotes";
@@ -28,6 +28,7 @@ const RULES = [
   ...ASSIGNMENT_RULES,
   ...MISPLACED_STATEMENT_RULES,
   ...SEPARATOR_RULES,
+  diagnoseMissingOperand,
 ];
 
 const MAX_COMPILATIONS = 80;
@@ -67,7 +68,11 @@ async function findRepair(
   maxSameLineSteps: number,
 ): Promise<Repair> {
   const failure = createSyntaxFailure(source, problem);
-  const candidates = failure ? RULES.flatMap((rule) => rule(failure) ?? []) : [];
+  const proposals = failure ? RULES.flatMap((rule) => rule(failure) ?? []) : [];
+  const certainDiagnosis = proposals.find((diagnosis) => !diagnosis.edits);
+  const candidates = certainDiagnosis
+    ? proposals.slice(0, proposals.indexOf(certainDiagnosis))
+    : proposals;
   const attempts: Attempt[] = [];
   const triedContents = new Set([source.content]);
   for (const diagnosis of candidates) {
@@ -96,7 +101,7 @@ async function findRepair(
       return { ...rest, diagnoses: [attempt.diagnosis, ...rest.diagnoses] };
     }
   }
-  const unverified = candidates.find((diagnosis) => !diagnosis.edits) ?? advanced[0]?.diagnosis;
+  const unverified = advanced[0]?.diagnosis ?? certainDiagnosis;
   return { diagnoses: unverified ? [unverified] : [] };
 }
 

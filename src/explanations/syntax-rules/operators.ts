@@ -94,7 +94,7 @@ function diagnoseImplicitMultiplication(failure: SyntaxFailure): Diagnosis | und
   };
 }
 
-function diagnoseMissingOperand({ statement }: SyntaxFailure): Diagnosis | undefined {
+export function diagnoseMissingOperand({ statement }: SyntaxFailure): Diagnosis | undefined {
   const operator = /(?<=[\w)\]"'] ?)([-+*/<>]|[-+*/<>=!]?=|\band|\bor|\bin)(?=\s*(?::?$|\)))/.exec(
     statement.code,
   )?.[1];
@@ -214,5 +214,4 @@ export const OPERATOR_RULES: SyntaxRule[] = [
     replacement: "",
     text: "This ‹+› has a value on only one side. Remove it, or add what it should join.",
   }),
-  diagnoseMissingOperand,
 ];

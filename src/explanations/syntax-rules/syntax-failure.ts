@@ -18,7 +18,8 @@ export interface SyntaxFailure extends MaskedCode {
 
 /**
  * Returns candidate diagnoses, most likely first. One with edits is used only if the edits remove
- * the error, so a rule need not prove its guess. One without edits must be certain.
+ * the error, so a rule need not prove its guess. One without edits must be certain, and no later
+ * candidate is tried.
  */
 export type SyntaxRule = (failure: SyntaxFailure) => Diagnosis | Diagnosis[] | undefined;
 
