@@ -17,7 +17,7 @@ export const colors = {
   pressed: "rgba(255, 255, 255, 0.08)",
   errorSurface: "#29201F",
   tipSurface: "#282820",
-  currentLine: "#25342D",
+  currentLine: "#202E27",
 } as const;
 
 export const tints = {
