@@ -68,6 +68,17 @@ test("undo is per document", async ({ editor, page }) => {
   await expect.poll(() => firstDocument.getContent()).toBe("a1");
 });
 
+test("switching documents keeps focus and each scroll position", async ({ editor, page }) => {
+  const longDocument = await editor.open(LONG_FILE);
+  await expect(page.locator(".cm-activeLine")).toBeInViewport();
+  await editor.open("a");
+
+  editor.session.showDocument(longDocument);
+
+  await expect(page.getByText("value_2999")).toBeInViewport();
+  await expect(page.getByRole("textbox")).toBeFocused();
+});
+
 test("a replacement by the app is one undo step and no edit", async ({ editor, page }) => {
   const document = await editor.open("totl");
   await page.keyboard.type("!");

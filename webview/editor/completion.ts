@@ -1,11 +1,11 @@
 import {
   acceptCompletion,
   autocompletion,
+  CompletionContext,
   currentCompletions,
   moveCompletionSelection,
   selectedCompletionIndex,
   type Completion,
-  type CompletionContext,
   type CompletionResult,
 } from "@codemirror/autocomplete";
 import { localCompletionSource } from "@codemirror/lang-python";
@@ -64,8 +64,9 @@ function completeName(context: CompletionContext): CompletionResult | null {
   if (text === "" && !context.explicit) {
     return null;
   }
-  // The language's source finds distant definitions, but omits names assigned inside a block.
-  const definedNames = (localCompletionSource(context)?.options ?? [])
+  // The language's source finds distant top-level names, but omits those assigned inside a block.
+  const topLevelContext = new CompletionContext(state, 0, true);
+  const definedNames = (localCompletionSource(topLevelContext)?.options ?? [])
     .map(({ label }) => label)
     .filter((label) => label !== text);
   const fileNames = [...definedNames, ...findNearbyNames(state, "VariableName", from)];

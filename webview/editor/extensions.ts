@@ -11,30 +11,18 @@ import {
   keymap,
   lineNumbers,
   placeholder,
-  type KeyBinding,
 } from "@codemirror/view";
 import { indentationMarkers } from "@replit/codemirror-indentation-markers";
-import type { EditorSettings, ShortcutAction } from "@/editor/editor-messages";
+import type { EditorSettings } from "@/editor/editor-messages";
 import { colors } from "@/styles/tokens";
 import { completion } from "./completion";
 import { indentation } from "./indentation";
 import { lineWrapping } from "./line-wrapping";
 import { literalInput } from "./literal-input";
 import { searchHighlighting } from "./search";
-import { sendMessage } from "./send-message";
 import { createSizeLimit } from "./size-limit";
 import { editorTheme } from "./theme";
 import { tripleQuoteInput } from "./triple-quotes";
-
-function bindShortcut(key: string, action: ShortcutAction): KeyBinding {
-  return {
-    key,
-    run() {
-      sendMessage({ type: "shortcut", action });
-      return true;
-    },
-  };
-}
 
 /** Earlier entries take precedence over later ones. */
 export const editingExtensions: Extension = [
@@ -60,14 +48,7 @@ export const editingExtensions: Extension = [
   completion,
   indentation,
   searchHighlighting,
-  keymap.of([
-    bindShortcut("Mod-Enter", "run"),
-    bindShortcut("Mod-f", "find"),
-    bindShortcut("Mod-s", "save"),
-    ...closeBracketsKeymap,
-    ...defaultKeymap,
-    ...historyKeymap,
-  ]),
+  keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap]),
 ];
 
 export function createSettingsExtension(settings: EditorSettings): Extension {

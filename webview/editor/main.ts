@@ -1,10 +1,17 @@
+import { EditorView } from "@codemirror/view";
 import { appMessageSchema, type AppMessage } from "@/editor/editor-messages";
 import { listenToApp } from "../app-bridge";
 import { goToLine, insertSymbol, runCommand } from "./commands";
 import { createDocumentViews } from "./document-views";
 import { runSearchCommand, setSearch } from "./search";
 import { sendMessage } from "./send-message";
+import { listenForShortcuts } from "./shortcuts";
 import { resolveSyntaxCheck } from "./syntax-marks";
+
+// On Android CodeMirror reads input from an EditContext unless this is false. An EditContext keeps
+// composing after a symbol key or a suggestion has changed the text, so the next key erases code,
+// and it keeps the previous document's text after `setState`.
+Object.assign(EditorView, { EDIT_CONTEXT: false });
 
 const documents = createDocumentViews(document.body);
 const { view } = documents;
@@ -40,6 +47,8 @@ window.addEventListener("resize", () => {
     view.dispatch({ scrollIntoView: true });
   }
 });
+
+listenForShortcuts();
 
 // Anything can post to a window, so a message that is not the app's is ignored.
 listenToApp((json) => {
