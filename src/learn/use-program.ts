@@ -1,4 +1,4 @@
-import { useEffect, useId } from "react";
+import { useCallback, useEffect, useId } from "react";
 import { closeSession, startRun } from "@/console/start-run";
 import { ENTRY_FILE_NAME } from "@/content/content-types";
 import { createProgramFiles } from "@/content/create-program-files";
@@ -18,8 +18,9 @@ interface Program {
 export function useProgram(): Program {
   const services = useServices();
   const sessionId = useId();
+  const close = useCallback(() => closeSession(services, sessionId), [services, sessionId]);
 
-  useEffect(() => () => closeSession(services, sessionId), [services, sessionId]);
+  useEffect(() => close, [close]);
 
   return {
     sessionId,
@@ -29,6 +30,6 @@ export function useProgram(): Program {
       const files = createProgramFiles(code);
       void openStepThrough(services, { title, files, entry: ENTRY_FILE_NAME });
     },
-    close: () => closeSession(services, sessionId),
+    close,
   };
 }
