@@ -13,6 +13,8 @@ export interface Drawing {
   commands: DrawingCommand[];
   /** The length of the animation at the speed that the program chose. */
   durationMs: number;
+  /** The number of commands up to the last `update()`, or null before the first. */
+  updatedCommandCount: number | null;
   /** Covers every mark, including those that were cleared later. */
   markBounds: Bounds;
   /** The window from `setup` or `setworldcoordinates`. */
@@ -37,8 +39,11 @@ export function appendDrawingCommands(drawing: Drawing | null, jsonLines: string
     cursors: new Map(previous.cursors),
     isLimitReached: commands.length < parsedCommands.length,
   };
-  for (const command of commands) {
+  for (const [index, command] of commands.entries()) {
     measureCommand(next, command);
+    if (command.op === "pause") {
+      next.updatedCommandCount = previous.commands.length + index + 1;
+    }
   }
   return next;
 }
@@ -48,6 +53,7 @@ function createDrawing(): Drawing {
     identity: {},
     commands: [],
     durationMs: 0,
+    updatedCommandCount: null,
     markBounds: EMPTY_BOUNDS,
     windowBounds: null,
     cursors: new Map(),

@@ -4,8 +4,12 @@ import { type DrawingCommand, getDurationMs } from "./drawing-command";
 import { createLineFigure, type Figure } from "./figure";
 import { type Layer, Scene } from "./scene";
 
-/** A longer animation is accelerated to fit. */
-export const MAX_ANIMATION_MS = 15_000;
+/** An animation starts at the program's own speed. A long one then accelerates to fit. */
+const OWN_SPEED_MS = 3000;
+const RATE_DOUBLING_MS = 400;
+const ACCELERATED_DURATION_MS = 12_000;
+/** How long commands that follow the last `update()` wait for the rest of their frame. */
+const PARTIAL_FRAME_DELAY_MS = 200;
 /** These bound the work of one frame, so that Stop responds while a large drawing appears. */
 const MAX_COMMANDS_PER_FRAME = 20_000;
 const MAX_NEW_FIGURES_PER_FRAME = 1000;
@@ -29,13 +33,22 @@ export class Player {
   private commandCount = 0;
   /** Animation time already spent on the next command. */
   private progressMs = 0;
+  private playedMs = 0;
+  /** The value of `playedMs` when the drawing last grew, and its length since then. */
+  private arrival = { playedMs: 0, commandCount: 0 };
 
-  /** Plays `elapsedMs` of the animation. Infinity plays as much as fits in one frame. */
-  advance(drawing: Drawing, elapsedMs: number): Picture {
-    const rate = Math.max(1, drawing.durationMs / MAX_ANIMATION_MS);
-    const endCount = this.commandCount + MAX_COMMANDS_PER_FRAME;
+  /** Plays `elapsedMs` of the animation. Skipping plays as much as fits in one frame. */
+  advance(drawing: Drawing, elapsedMs: number, isSkipping = false): Picture {
+    this.playedMs += elapsedMs;
+    const maxRate = drawing.durationMs / ACCELERATED_DURATION_MS;
+    const rampRate = 2 ** ((this.playedMs - OWN_SPEED_MS) / RATE_DOUBLING_MS);
+    const rate = Math.max(1, Math.min(rampRate, maxRate));
+    const endCount = Math.min(
+      this.countReadyCommands(drawing),
+      this.commandCount + MAX_COMMANDS_PER_FRAME,
+    );
     const endFigureCount = this.scene.figureCount + MAX_NEW_FIGURES_PER_FRAME;
-    let availableMs = this.progressMs + elapsedMs * rate;
+    let availableMs = isSkipping ? Infinity : this.progressMs + elapsedMs * rate;
     this.progressMs = 0;
     for (const command of drawing.commands.slice(this.commandCount, endCount)) {
       if (availableMs < getDurationMs(command)) {
@@ -56,6 +69,8 @@ export class Player {
     if (commandCount < this.commandCount) {
       this.scene = new Scene();
       this.commandCount = 0;
+      this.playedMs = 0;
+      this.arrival = { playedMs: 0, commandCount: 0 };
     }
     this.progressMs = 0;
     for (const command of drawing.commands.slice(this.commandCount, commandCount)) {
@@ -75,6 +90,15 @@ export class Player {
       isFull: scene.isFull,
     };
     return this.addMotion(picture, drawing.commands[commandCount]);
+  }
+
+  /** Holds back a frame that has arrived only in part, which would flicker. */
+  private countReadyCommands({ commands, updatedCommandCount }: Drawing): number {
+    if (this.arrival.commandCount !== commands.length) {
+      this.arrival = { playedMs: this.playedMs, commandCount: commands.length };
+    }
+    const isWaiting = this.playedMs - this.arrival.playedMs < PARTIAL_FRAME_DELAY_MS;
+    return isWaiting ? (updatedCommandCount ?? commands.length) : commands.length;
   }
 
   private applyCommand(command: DrawingCommand): void {

@@ -18,8 +18,10 @@ export class Scene {
   readonly cursors = new Map<number, Cursor>();
   /** In paint order. An erased figure leaves null, so that the other indexes stay valid. */
   private readonly figures: (Figure | null)[] = [];
-  /** For each turtle, the figure index of each of its marks. */
+  /** For each turtle, the figure index of each of its marks, or null if it has none. */
   private readonly marks = new Map<number, (number | null)[]>();
+  /** Segments that the last figure's pen has drawn with nothing else painted since. */
+  private readonly topmostSegments = new Set<string>();
   private layers: Layer[] = [];
   private readonly changedLayerIndexes = new Set<number>();
 
@@ -92,17 +94,24 @@ export class Scene {
     }
   }
 
-  private addLine(cursor: Cursor, end: { x: number; y: number }): number {
+  /** Returns null for a line that only retraces another, as most endless loops soon do. */
+  private addLine(cursor: Cursor, end: { x: number; y: number }): number | null {
     const line = createLineFigure(cursor, end);
     const lastIndex = this.figures.length - 1;
     const last = this.figures[lastIndex];
-    const canExtendLast =
+    const isSamePen =
       last?.kind === "lines" &&
       last.turtle === cursor.id &&
       last.color === cursor.penColor &&
-      last.width === cursor.penWidth &&
-      last.points.length < MAX_SEGMENTS_PER_FIGURE * COORDINATES_PER_SEGMENT;
-    if (!canExtendLast) {
+      last.width === cursor.penWidth;
+    const segment = line.points.join();
+    if (!isSamePen) {
+      this.topmostSegments.clear();
+    } else if (this.topmostSegments.has(segment)) {
+      return null;
+    }
+    this.topmostSegments.add(segment);
+    if (!isSamePen || last.points.length >= MAX_SEGMENTS_PER_FIGURE * COORDINATES_PER_SEGMENT) {
       return this.addFigure(line);
     }
     this.setFigure(lastIndex, { ...last, points: last.points.concat(line.points) });
@@ -126,6 +135,7 @@ export class Scene {
     if (figureIndex === null || !figure) {
       return;
     }
+    this.topmostSegments.clear();
     if (figure.kind === "lines" && figure.points.length > COORDINATES_PER_SEGMENT) {
       const points = figure.points.slice(0, -COORDINATES_PER_SEGMENT);
       this.setFigure(figureIndex, { ...figure, points });
@@ -146,6 +156,7 @@ export class Scene {
   }
 
   private rescale(xFactor: number, yFactor: number): void {
+    this.topmostSegments.clear();
     rescaleCursors(this.cursors, xFactor, yFactor);
     for (const [figureIndex, figure] of this.figures.entries()) {
       if (figure !== null) {

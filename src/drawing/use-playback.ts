@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Drawing } from "./drawing";
+import { startFrameLoop } from "./frame-loop";
 import { type Picture, Player } from "./player";
 
 export interface Playback {
@@ -9,9 +10,6 @@ export interface Playback {
   skipToEnd: () => void;
   replay: () => void;
 }
-
-/** Frames stop while the app is in the background, and that time is not played. */
-const MAX_FRAME_INTERVAL_MS = 250;
 
 // A list can unmount and remount the view, and the animation must not start again when it does.
 const players = new WeakMap<object, Player>();
@@ -28,27 +26,14 @@ export function usePlayback(drawing: Drawing): Playback {
   const isPlaying = !picture.isFull && picture.commandCount < drawing.commands.length;
 
   const playFrame = useEffectEvent((elapsedMs: number) => {
-    const nextPicture = player.advance(
-      drawing,
-      isSkipping || isMotionReduced ? Infinity : elapsedMs,
-    );
+    const nextPicture = player.advance(drawing, elapsedMs, isSkipping || isMotionReduced);
     setState((current) => ({ ...current, picture: nextPicture }));
   });
 
-  useEffect(() => {
-    if (!isPlaying) {
-      return undefined;
-    }
-    let previousTime = performance.now();
-    let frameId = requestAnimationFrame(handleFrame);
-    function handleFrame(): void {
-      const time = performance.now();
-      frameId = requestAnimationFrame(handleFrame);
-      playFrame(Math.min(time - previousTime, MAX_FRAME_INTERVAL_MS));
-      previousTime = time;
-    }
-    return () => cancelAnimationFrame(frameId);
-  }, [isPlaying, player]);
+  useEffect(
+    () => (isPlaying ? startFrameLoop((elapsedMs) => playFrame(elapsedMs)) : undefined),
+    [isPlaying, player],
+  );
 
   return {
     picture,
