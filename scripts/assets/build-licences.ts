@@ -10,7 +10,10 @@ export async function buildLicences(): Promise<void> {
   const notices = listLicenceNotices(ROOT_DIRECTORY);
   const texts = [...new Set(notices.map(({ text }) => text))];
   const licences: Licences = {
-    components: notices.map(({ text, ...fields }) => ({ ...fields, textIndex: texts.indexOf(text) })),
+    components: notices.map(({ text, ...fields }) => ({
+      ...fields,
+      textIndex: texts.indexOf(text),
+    })),
     texts,
   };
   const versions = { app: packageJson.version, python: readPythonVersion(ROOT_DIRECTORY) };

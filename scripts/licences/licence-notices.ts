@@ -15,16 +15,66 @@ const FONTS = [
 
 /** Compiled into Pyodide's WebAssembly, whose package carries no notice for them. */
 const RUNTIME_LIBRARIES = [
-  { name: "Emscripten", licenceId: "MIT", holder: "the Emscripten authors", sourceUrl: "https://emscripten.org" },
-  { name: "musl", licenceId: "MIT", holder: "Rich Felker and contributors", sourceUrl: "https://musl.libc.org" },
-  { name: "Expat", licenceId: "MIT", holder: "Thai Open Source Software Center Ltd, Clark Cooper and the Expat maintainers", sourceUrl: "https://libexpat.github.io" },
-  { name: "HACL*", licenceId: "MIT", holder: "INRIA, CMU, Microsoft Corporation and HACL* contributors", sourceUrl: "https://hacl-star.github.io" },
-  { name: "libffi", licenceId: "MIT", holder: "Anthony Green, Red Hat, Inc and others", sourceUrl: "https://sourceware.org/libffi" },
-  { name: "mimalloc", licenceId: "MIT", holder: "Microsoft Corporation, Daan Leijen", sourceUrl: "https://github.com/microsoft/mimalloc" },
-  { name: "mpdecimal", licenceId: "BSD-2-Clause", holder: "Stefan Krah", sourceUrl: "https://www.bytereef.org/mpdecimal" },
-  { name: "Zstandard", licenceId: "BSD-3-Clause", holder: "Meta Platforms, Inc. and affiliates", sourceUrl: "https://facebook.github.io/zstd" },
-  { name: "zlib", licenceId: "Zlib", holder: "Jean-loup Gailly and Mark Adler", sourceUrl: "https://zlib.net" },
-  { name: "bzip2", licenceId: "bzip2-1.0.6", holder: "Julian R Seward", sourceUrl: "https://sourceware.org/bzip2" },
+  {
+    name: "Emscripten",
+    licenceId: "MIT",
+    holder: "the Emscripten authors",
+    sourceUrl: "https://emscripten.org",
+  },
+  {
+    name: "musl",
+    licenceId: "MIT",
+    holder: "Rich Felker and contributors",
+    sourceUrl: "https://musl.libc.org",
+  },
+  {
+    name: "Expat",
+    licenceId: "MIT",
+    holder: "Thai Open Source Software Center Ltd, Clark Cooper and the Expat maintainers",
+    sourceUrl: "https://libexpat.github.io",
+  },
+  {
+    name: "HACL*",
+    licenceId: "MIT",
+    holder: "INRIA, CMU, Microsoft Corporation and HACL* contributors",
+    sourceUrl: "https://hacl-star.github.io",
+  },
+  {
+    name: "libffi",
+    licenceId: "MIT",
+    holder: "Anthony Green, Red Hat, Inc and others",
+    sourceUrl: "https://sourceware.org/libffi",
+  },
+  {
+    name: "mimalloc",
+    licenceId: "MIT",
+    holder: "Microsoft Corporation, Daan Leijen",
+    sourceUrl: "https://github.com/microsoft/mimalloc",
+  },
+  {
+    name: "mpdecimal",
+    licenceId: "BSD-2-Clause",
+    holder: "Stefan Krah",
+    sourceUrl: "https://www.bytereef.org/mpdecimal",
+  },
+  {
+    name: "Zstandard",
+    licenceId: "BSD-3-Clause",
+    holder: "Meta Platforms, Inc. and affiliates",
+    sourceUrl: "https://facebook.github.io/zstd",
+  },
+  {
+    name: "zlib",
+    licenceId: "Zlib",
+    holder: "Jean-loup Gailly and Mark Adler",
+    sourceUrl: "https://zlib.net",
+  },
+  {
+    name: "bzip2",
+    licenceId: "bzip2-1.0.6",
+    holder: "Julian R Seward",
+    sourceUrl: "https://sourceware.org/bzip2",
+  },
 ];
 
 /** The standard text of `licenceId`, with `holder` in place of its template copyright line. */

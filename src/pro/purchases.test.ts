@@ -1,5 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { createFailure, createFakeBilling, delayAnswer, NOT_OWNED, OWNED } from "@test/fakes/billing";
+import {
+  createFailure,
+  createFakeBilling,
+  createPendingAnswer,
+  NOT_OWNED,
+  OWNED,
+} from "@test/fakes/billing";
 import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { grantPro, PRO_ENTITLEMENT } from "@test/grant-pro";
 import { storageKeys } from "@/storage/keys";
@@ -39,10 +45,14 @@ test("a second action does not reach the store while one is pending", async () =
 });
 
 test("a verification that began before a purchase does not undo it", async () => {
-  const billing = createFakeBilling({ verify: delayAnswer(NOT_OWNED, 20) });
+  const answer = createPendingAnswer();
+  const billing = createFakeBilling({ verify: answer.promise });
   const { purchases, getCached } = await createUser({ billing });
 
-  await Promise.all([purchases.verifyEntitlement(), purchases.performAction("buy")]);
+  const verification = purchases.verifyEntitlement();
+  await purchases.performAction("buy");
+  answer.resolve(NOT_OWNED);
+  await verification;
 
   expect(getCached().pro).toBe(true);
 });

@@ -51,7 +51,9 @@ export function createFakeBilling(overrides: Partial<Answers> = {}) {
   };
 }
 
-/** An answer that the store gives after `delayMs` of (fake) time. */
-export function delayAnswer<Result>(result: Result, delayMs: number): Promise<Result> {
-  return new Promise((resolve) => setTimeout(() => resolve(result), delayMs));
+/** An answer that the store gives when the test calls `resolve`. */
+export function createPendingAnswer<Value>() {
+  let resolve!: (result: BillingResult<Value>) => void;
+  const promise = new Promise<BillingResult<Value>>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
 }
