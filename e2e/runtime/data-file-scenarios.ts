@@ -51,6 +51,17 @@ os.remove("unused.txt")`;
     },
   })),
   {
+    name: "an exception during an overwrite keeps the previous content",
+    async run(runner) {
+      const dataFiles = toDataFiles({ "a.txt": "good" });
+      const code = 'file = open("a.txt", "w")\nfile.write("new" + 1)';
+      assertFields(await runCode(runner, code, { dataFiles }), {
+        dataFiles,
+        systemLines: ["Changes to a.txt were not kept: the program ended before closing the file."],
+      });
+    },
+  },
+  {
     name: "Stop at a prompt keeps closed files",
     async run(runner) {
       const code = `

@@ -49,12 +49,12 @@ export async function stopAfterOutput(runner: PythonRunner, code: string, text: 
   return completion;
 }
 
+interface PromptOptions extends CompletionOptions {
+  answers?: string[];
+}
+
 /** Runs `code` with `answers`, then stops it at the next prompt. */
-export function stopAtPrompt(
-  runner: PythonRunner,
-  code: string,
-  options: CompletionOptions & { answers?: string[] } = {},
-) {
+export function stopAtPrompt(runner: PythonRunner, code: string, options: PromptOptions = {}) {
   const answers = [...(options.answers ?? [])];
   async function stdinProvider() {
     if (answers.length === 0) {

@@ -84,11 +84,14 @@ export class WebViewRunner implements PythonRunner {
 
   readonly checkSyntax = async (source: string): Promise<SyntaxProblem | null> => {
     const checkId = ++this.lastRequestId;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const result = await new Promise<SyntaxResult>((settle) => {
+      timer = setTimeout(() => settle({ status: "failed" }), START_TIMEOUT_MS);
       this.pendingChecks.set(checkId, { source, settle });
       this.preload();
       this.send({ type: "checkSyntax", checkId, source });
     });
+    clearTimeout(timer);
     this.pendingChecks.delete(checkId);
     if (result.status === "failed") {
       throw new Error("The Python runtime could not compile source");

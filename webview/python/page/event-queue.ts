@@ -1,6 +1,6 @@
 import type { DataFilesEvent, RunEvent, TextEvent } from "@/runner/page-protocol";
 
-export const SEND_INTERVAL_MS = 16;
+const SEND_INTERVAL_MS = 16;
 export const MAX_BATCH_SIZE = 128 * 1024;
 /** Output is complete up to this size, however slowly the app reads it. */
 export const LOSSLESS_OUTPUT_SIZE = 4 * 1024 * 1024;

@@ -115,6 +115,10 @@ export class Execution implements ProgramHost {
     }
   }
 
+  handleUncaughtException(): void {
+    this.directory.abandonOverwrites();
+  }
+
   private isReplaying(): boolean {
     return this.journal?.isReplaying() ?? false;
   }

@@ -138,6 +138,9 @@ export class Interpreter {
       this.heapLimit.allowReporting();
       const error = module._PyErr_GetRaisedException() || module.__Py_NoneStruct;
       const outcome = this.fromJson<Failure | null>(await this.callPython(finishRun, error));
+      if (outcome !== null && outcome.errorType !== "SystemExit") {
+        this.terminal.host.handleUncaughtException();
+      }
       // The traceback keeps the program's objects alive, and with them its open files.
       module._Py_DecRef(error);
       // Runs atexit handlers and finalisers, and closes the files that are still open.

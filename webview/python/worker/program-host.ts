@@ -14,6 +14,8 @@ export interface ProgramHost {
   sleep(durationMs: number): void;
   /** Called often while Python bytecode executes. */
   poll(): void;
+  /** An uncaught exception has ended the program, and CPython is about to close its files. */
+  handleUncaughtException(): void;
 }
 
 /** Serves start-up and syntax checks, where no program runs. */
@@ -22,6 +24,7 @@ export const SILENT_HOST: ProgramHost = {
   readLine: () => null,
   sleep() {},
   poll() {},
+  handleUncaughtException() {},
 };
 
 /** Thrown through the WebAssembly stack, so no `except` or `finally` block runs. */

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from "base64-js";
 import { MAX_DATA_FILE_BYTES } from "@/runner/data-file-limits";
 import type { DataFilesEvent, RunRequest } from "@/runner/page-protocol";
 import { areBytesEqual, selectDataFiles, type ObservedFile } from "./data-file-selection";
-import type { EmscriptenModule, FileNode, FileStream } from "./emscripten";
+import type { EmscriptenModule, FileNode } from "./emscripten";
 import { listNodes, PROJECT_DIRECTORY, writeProjectFile } from "./file-system";
 
 function copyContent({ contents, usedBytes }: FileNode): Uint8Array | null {
@@ -18,6 +18,9 @@ export class ProjectDirectory {
   private reportedFiles: Map<string, Uint8Array>;
   private reportedWarnings: string[] = [];
   private readonly closedContents = new WeakMap<FileNode, Uint8Array | null>();
+  /** Files whose content was discarded by the `open` that is still in effect. */
+  private readonly truncatedNodes = new WeakSet<FileNode>();
+  private abandonedNodes: FileNode[] = [];
 
   constructor(
     private readonly module: EmscriptenModule,
@@ -46,15 +49,26 @@ export class ProjectDirectory {
       this.onChange();
     };
     FS.trackingDelegate = { onMovePath: recordChange, onDeletePath: recordChange };
-    MEMFS.ops_table.file.stream.open = (stream) => stream.isWrite && recordChange();
+    MEMFS.ops_table.file.stream.open = (stream) => {
+      if (stream.isWrite) {
+        this.handleOpen(stream.node);
+        recordChange();
+      }
+    };
     MEMFS.ops_table.file.stream.close = (stream) => {
       if (stream.isWrite) {
         // The descriptor table still holds the stream while it closes.
         FS.streams = FS.streams.map((other) => (other === stream ? null : other));
-        this.handleClose(stream);
+        this.handleClose(stream.node);
         recordChange();
       }
     };
+  }
+
+  /** Treats the files that are being overwritten as never closed, so their old content is kept. */
+  abandonOverwrites(): void {
+    const openNodes = [...this.listNodesOpenForWriting()];
+    this.abandonedNodes = openNodes.filter((node) => this.truncatedNodes.has(node));
   }
 
   stopWatching(): void {
@@ -86,14 +100,22 @@ export class ProjectDirectory {
   }
 
   private listNodesOpenForWriting(): Set<FileNode> {
-    return new Set(
-      this.module.FS.streams.flatMap((stream) => (stream?.isWrite ? stream.node : [])),
+    const openNodes = this.module.FS.streams.flatMap((stream) =>
+      stream?.isWrite ? stream.node : [],
     );
+    return new Set([...openNodes, ...this.abandonedNodes]);
   }
 
-  private handleClose(stream: FileStream): void {
-    if (!this.listNodesOpenForWriting().has(stream.node)) {
-      this.closedContents.set(stream.node, copyContent(stream.node));
+  private handleOpen(node: FileNode): void {
+    if (node.usedBytes < (this.closedContents.get(node)?.length ?? 0)) {
+      this.truncatedNodes.add(node);
+    }
+  }
+
+  private handleClose(node: FileNode): void {
+    if (!this.listNodesOpenForWriting().has(node)) {
+      this.truncatedNodes.delete(node);
+      this.closedContents.set(node, copyContent(node));
     }
   }
 
