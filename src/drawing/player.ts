@@ -1,4 +1,4 @@
-import type { Cursor } from "./cursor";
+import { createCursor, type Cursor } from "./cursor";
 import type { Drawing } from "./drawing";
 import { type DrawingCommand, getDurationMs } from "./drawing-command";
 import { createLineFigure, type Figure } from "./figure";
@@ -112,10 +112,7 @@ export class Player {
     if (this.progressMs === 0 || (command?.op !== "line" && command?.op !== "move")) {
       return picture;
     }
-    const start = this.scene.cursors.get(command.turtle);
-    if (start === undefined) {
-      return picture;
-    }
+    const start = this.scene.cursors.get(command.turtle) ?? createCursor(command.turtle);
     const fraction = this.progressMs / command.ms;
     const moved: Cursor = {
       ...start,

@@ -14,9 +14,14 @@ export interface Playback {
 // A list can unmount and remount the view, and the animation must not start again when it does.
 const players = new WeakMap<object, Player>();
 
+function getPlayer({ identity }: Drawing): Player {
+  const player = players.get(identity) ?? new Player();
+  players.set(identity, player);
+  return player;
+}
+
 export function usePlayback(drawing: Drawing): Playback {
-  const player = players.get(drawing.identity) ?? new Player();
-  players.set(drawing.identity, player);
+  const player = getPlayer(drawing);
   const [state, setState] = useState(() => createState(player, player.getPicture(drawing)));
   if (state.player !== player) {
     setState(createState(player, player.getPicture(drawing)));
