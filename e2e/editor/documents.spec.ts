@@ -139,6 +139,14 @@ test("the last line stays above the bars when the keyboard opens", async ({ edit
   await expect(page.locator(".cm-activeLine")).toBeInViewport();
 });
 
+test("Enter after a long indented line scrolls back to the left edge", async ({ editor, page }) => {
+  await editor.open(`if a:\n    if b:\n        c = "${"word ".repeat(40)}"`);
+
+  await page.keyboard.press("Enter");
+
+  await expect(page.locator(".cm-scroller")).toHaveJSProperty("scrollLeft", 0);
+});
+
 test("a requested line past the end goes to the last line", async ({ editor, page }) => {
   await editor.open("a\nb");
   await page.keyboard.press("ArrowUp");

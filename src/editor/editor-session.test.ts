@@ -125,6 +125,17 @@ test("input sent while the page loads follows the document", async () => {
   expect(page.getContent()).toBe("a:");
 });
 
+test("input sent while the page has failed is discarded", async () => {
+  const { session, page, loadPage } = await startSession();
+  page.failToLoad();
+
+  session.sendInput({ type: "insert", text: ":" });
+  session.reloadPage();
+  await loadPage();
+
+  expect(page.getContent()).toBe("a");
+});
+
 test("flush resolves after the edits in transit", async () => {
   const { session, page, document } = await startSession();
 

@@ -85,7 +85,7 @@ export function createEditorSession(options: EditorSessionOptions): EditorSessio
   }
 
   function sendInput(input: EditorInput): void {
-    if (!isReady()) {
+    if (state.getState().status === "loading") {
       pendingInputs.push(input);
       return;
     }

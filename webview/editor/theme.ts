@@ -133,6 +133,8 @@ export const editorTheme: Extension = [
   ),
   EditorView.scrollMargins.of(() => ({
     bottom: window.innerHeight < MIN_HEIGHT_FOR_BARS ? 0 : BOTTOM_BAR_HEIGHT,
+    // After a long line, Enter scrolls back to the start of the line and not only to its indent.
+    left: window.innerWidth / 2,
     right: spacing[24],
   })),
 ];

@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { pressButton } from "@test/press-button";
 import { advanceTime } from "@test/render-app";
-import { Platform } from "react-native";
-import { KeyboardController, KeyboardEvents } from "react-native-keyboard-controller";
+import { Dimensions, Platform } from "react-native";
+import {
+  KeyboardController,
+  KeyboardEvents,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import { getPreferences } from "@/preferences/preferences-store";
 import { getProjectStore } from "@/projects/project-store";
 import { chooseEditorMenuItem, openEditor } from "./open-editor";
@@ -114,6 +118,30 @@ test("only Android releases focus when the system hides the keyboard", async () 
 
   const expected = Platform.OS === "android" ? [{ type: "command", command: "blur" }] : [];
   expect(page.receivedMessages).toEqual(expected);
+});
+
+describe("with the keyboard open", () => {
+  const portraitWindow = Dimensions.get("window");
+  const useClosedKeyboardState = jest.mocked(useKeyboardState).getMockImplementation();
+
+  beforeEach(() => {
+    const openState = { ...KeyboardController.state(), isVisible: true, height: 200 };
+    jest.mocked(useKeyboardState).mockImplementation((selector) => selector(openState));
+  });
+
+  afterEach(() => {
+    jest.mocked(useKeyboardState).mockImplementation(useClosedKeyboardState);
+    act(() => Dimensions.set({ window: portraitWindow }));
+  });
+
+  test("the file tabs hide in landscape only", async () => {
+    await openEditor();
+    expect(screen.getByRole("tab", { name: "money.py" })).toBeOnTheScreen();
+
+    act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+
+    expect(screen.queryByRole("tab", { name: "money.py" })).toBeNull();
+  });
 });
 
 test("a page that fails to load opens on Try again", async () => {
