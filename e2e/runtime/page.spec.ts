@@ -68,6 +68,14 @@ test("input works with an iPhone's user agent on an engine that has JSPI", async
   expect(result).toMatchObject({ status: "finished", stdout: "\n" });
 });
 
+test("syntax checks keep answering when one is the first request", async ({ launch }) => {
+  const { runner } = await launch();
+
+  for (let index = 0; index < 30; index++) {
+    expect(await runner.checkSyntax("x = 1")).toBeNull();
+  }
+});
+
 test("local time is the device's", async ({ launch }) => {
   const { runner } = await launch({ contextOptions: { timezoneId: "Asia/Kolkata" } });
 

@@ -1,3 +1,4 @@
+import "../../disable-zod-jit";
 import {
   appMessageSchema,
   type AppMessage,

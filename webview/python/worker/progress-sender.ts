@@ -13,6 +13,8 @@ const BURST_MS = 4000;
 /** Limits sustained output to about 8 MB a second, which the page handles without a backlog. */
 const BYTES_PER_COST_MS = 16 * 1024;
 const EVENT_OVERHEAD_BYTES = 32;
+/** Applies while the rate is exceeded. Reading the clock costs more than a short write. */
+const WRITES_PER_CLOCK_READ = 16;
 
 function createDecoder(): TextDecoder {
   return new TextDecoder("utf-8", { ignoreBOM: true });
@@ -34,6 +36,7 @@ export class ProgressSender {
   private pendingBytes = 0;
   private sleptMs = 0;
   private lastPostAt = 0;
+  private uncheckedWriteCount = 0;
 
   constructor(private readonly post: (message: WorkerMessage) => void) {}
 
@@ -51,12 +54,17 @@ export class ProgressSender {
       this.decodeBuffer();
       this.bufferedStream = stream;
     }
-    for (let offset = 0; offset < bytes.length;) {
-      const chunk = bytes.subarray(offset, offset + BUFFER_BYTES - this.bufferedBytes);
-      this.buffer.set(chunk, this.bufferedBytes);
-      this.bufferedBytes += chunk.length;
-      this.pendingBytes += chunk.length;
-      offset += chunk.length;
+    let remainder = bytes;
+    while (this.bufferedBytes + remainder.length > BUFFER_BYTES) {
+      const freeBytes = BUFFER_BYTES - this.bufferedBytes;
+      this.appendBytes(remainder.subarray(0, freeBytes));
+      remainder = remainder.subarray(freeBytes);
+      this.flushIfDue();
+    }
+    this.appendBytes(remainder);
+    if (this.uncheckedWriteCount > 0) {
+      this.uncheckedWriteCount -= 1;
+    } else {
       this.flushIfDue();
     }
   }
@@ -74,12 +82,12 @@ export class ProgressSender {
   flushIfDue(): void {
     const now = readRealTime();
     const delayMs = this.limiter.getDelayMs(now);
+    this.uncheckedWriteCount = delayMs > 0 ? WRITES_PER_CLOCK_READ : 0;
+    const isHeartbeatDue = now - this.lastPostAt >= HEARTBEAT_INTERVAL_MS;
     if (this.pendingBytes >= BUFFER_BYTES) {
       blockThread(delayMs);
       this.flush();
-    } else if (
-      this.pendingBytes > 0 ? delayMs <= 0 : now - this.lastPostAt >= HEARTBEAT_INTERVAL_MS
-    ) {
+    } else if (this.hasPendingOutput() ? delayMs <= 0 : isHeartbeatDue) {
       this.flush();
     }
   }
@@ -92,6 +100,12 @@ export class ProgressSender {
     this.events = [];
     this.pendingBytes = 0;
     this.sleptMs = 0;
+  }
+
+  private appendBytes(bytes: Uint8Array): void {
+    this.buffer.set(bytes, this.bufferedBytes);
+    this.bufferedBytes += bytes.length;
+    this.pendingBytes += bytes.length;
   }
 
   private decodeBuffer(): void {

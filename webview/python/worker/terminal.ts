@@ -16,10 +16,6 @@ function mapLine<Result>(
   return line instanceof Promise ? line.then(transform) : transform(line);
 }
 
-function viewBytes(buffer: Int8Array | Uint8Array, offset: number, length: number): Uint8Array {
-  return new Uint8Array(buffer.buffer, buffer.byteOffset + offset, length);
-}
-
 function openAsTerminal(stream: FileStream): void {
   stream.seekable = false;
   stream.tty = { ops: { ioctl_tiocgwinsz: () => [TERMINAL_ROWS, TERMINAL_COLUMNS] } };
@@ -42,14 +38,14 @@ export class Terminal {
         openAsTerminal(fileStream);
         this.inputStreams.add(fileStream.node);
       },
-      read: (_stream, buffer, offset, length) => {
+      read: (_stream, _heap, offset, length) => {
         const bytes = this.unreadInput.subarray(0, length);
-        viewBytes(buffer, offset, length).set(bytes);
+        this.viewHeap(offset, length).set(bytes);
         this.unreadInput = this.unreadInput.subarray(bytes.length);
         return bytes.length;
       },
-      write: (_stream, buffer, offset, length) => {
-        this.host.write(stream, viewBytes(buffer, offset, length));
+      write: (_stream, _heap, offset, length) => {
+        this.host.write(stream, this.viewHeap(offset, length));
         return length;
       },
     };
@@ -57,8 +53,8 @@ export class Terminal {
 
   createCommandDevice(): StreamOperations {
     return {
-      write: (_stream, buffer, offset, length) => {
-        const bytes = viewBytes(buffer, offset, length);
+      write: (_stream, _heap, offset, length) => {
+        const bytes = this.viewHeap(offset, length);
         const nameLength = bytes.indexOf(SPACE_BYTE);
         const name = decoder.decode(bytes.subarray(0, nameLength));
         this.executeCommand(name, bytes.subarray(nameLength + 1));
@@ -98,6 +94,11 @@ export class Terminal {
       }
       return result;
     });
+  }
+
+  /** Only system calls reach these devices, so their buffer argument is always the heap. */
+  private viewHeap(offset: Pointer, length: number): Uint8Array {
+    return this.module.HEAPU8.subarray(offset, offset + length);
   }
 
   private requestLine(prompt: string): PendingLine {
