@@ -85,7 +85,8 @@ export async function explainRun(run: FailedRun): Promise<Explanation | null> {
   }
   const facts = parseFailureFacts(result.errorFacts);
   const sources = files.map((file) => createSourceFile(file.fileName, file.content));
-  const diagnosis = await diagnoseRun(run, sources, facts);
+  // Rules read arbitrary programs. If one fails on some input, the generic explanation still holds.
+  const diagnosis = await diagnoseRun(run, sources, facts).catch(() => undefined);
   const errorLocation =
     result.errorFile !== null && result.errorLine !== null
       ? { fileName: result.errorFile, line: result.errorLine }

@@ -35,6 +35,10 @@ function isPlausibleTypo(word: string, candidate: string, editCount: number): bo
     const isShortSubstitution = length === 3 && word.length === candidate.length && editCount === 1;
     return !isShortSubstitution || word[0] === candidate[0];
   }
+  // `min_value` and `max_value` differ in one whole word.
+  if (word.replace(/min|max/gi, "") === candidate.replace(/min|max/gi, "")) {
+    return false;
+  }
   const hasSameInitial = word[0]?.toLowerCase() === candidate[0]?.toLowerCase();
   return hasSameInitial && editCount <= Math.min(Math.floor((length - 1) / 3), 3);
 }

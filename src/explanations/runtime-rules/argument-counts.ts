@@ -6,17 +6,17 @@ import {
   getAllBindings,
   getBindings,
   getParameters,
-  getScope,
   isMethod,
 } from "@/explanations/source/bindings";
 import { insertAt, replaceRange } from "@/explanations/source/source-file";
-import { appendToNode, asCall, findChild, getDescendants } from "@/explanations/source/syntax-tree";
-import type { Call, CodeNode } from "@/explanations/source/syntax-tree";
+import { asCall, findChild, getDescendants, wrapNodes } from "@/explanations/source/syntax-tree";
+import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
-import { formatCodeList, formatCount } from "@/explanations/wording";
-import { describeLine, findOrigin, getGroups, getType } from "./runtime-failure";
+import { formatCodeList, formatCount, quoteCode } from "@/explanations/wording";
+import { describeLine, getGroups, getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { diagnoseBuiltinArgumentCount } from "./builtin-argument-counts";
+import { diagnoseMissingConstructor, diagnoseClassAsInstance } from "./constructors";
 
 /** The project's function that Python's message names, as in `Dog.bark() takes…`. */
 function findCalledDefinition(failure: RuntimeFailure): CodeNode | undefined {
@@ -25,41 +25,11 @@ function findCalledDefinition(failure: RuntimeFailure): CodeNode | undefined {
   return owner ? findMethod(owner, name) : findDefinition(failure.sources, name);
 }
 
-export function diagnoseMisspelledConstructor(classDefinition: CodeNode): Diagnosis | undefined {
-  const method = getAllBindings(classDefinition.source).find(
-    ({ kind, scope, node }) =>
-      kind === "function" &&
-      scope === classDefinition &&
-      /^_*(init|int|inti|innit|intit|ini|initi|constructor)_*$/i.test(node.text) &&
-      node.text !== "__init__",
-  );
-  return method && !findMethod(classDefinition, "__init__")
-    ? {
-        cause: "misspelled-init",
-        text: `‹${method.node.text}› on line ${method.node.line} never runs. The method that sets up a new object has to be called ‹__init__›, with two underscores on each side.`,
-        edits: [replaceRange(method.node, "__init__")],
-      }
-    : undefined;
-}
-
-function diagnoseMissingConstructor(failure: RuntimeFailure): Diagnosis | undefined {
-  const [name = ""] = getGroups(failure, /^(\w+)\(\) takes no arguments/);
-  const definition = findDefinition(failure.sources, name);
-  return definition?.kind === "ClassDefinition"
-    ? (diagnoseMisspelledConstructor(definition) ?? {
-        cause: "missing-init",
-        text: `The class ‹${name}› has no ‹__init__› method, so it can't take any values. Add ‹def __init__(self, …):› indented inside the class.`,
-        location: definition,
-      })
-    : undefined;
-}
-
 function diagnoseTooManyArguments(failure: RuntimeFailure): Diagnosis | undefined {
   const call = asCall(failure.node);
   const definition = findCalledDefinition(failure);
   const parameterList = findChild(definition, "ParamList");
   if (
-    !call ||
     !definition ||
     !parameterList ||
     !/takes .* but \d+ (?:was|were) given|got multiple values/.test(failure.message)
@@ -75,6 +45,9 @@ function diagnoseTooManyArguments(failure: RuntimeFailure): Diagnosis | undefine
         insertAt(definition.source, parameterList.from + 1, names.length > 0 ? "self, " : "self"),
       ],
     };
+  }
+  if (!call) {
+    return undefined;
   }
   const [first, second] = call.positional;
   if (
@@ -97,6 +70,16 @@ function diagnoseTooManyArguments(failure: RuntimeFailure): Diagnosis | undefine
     };
   }
   const accepted = isMethod(definition) ? names.slice(1) : names;
+  const last = call.positional.at(-1);
+  const isUsedAsList =
+    accepted.length === 1 &&
+    new RegExp(String.raw`(?:\b(?:sum|len|max|min|sorted)\(| in )${accepted[0]}\b`).test(
+      definition.text,
+    );
+  if (isUsedAsList && first && last && call.positional.every(({ kind }) => kind === first.kind)) {
+    const text = `‹${call.name}› takes one argument, the list ‹${accepted[0]}›, but this call gives it ${call.positional.length} separate values. Put them in square brackets.`;
+    return { cause: "several-items-as-arguments", text, edits: wrapNodes(first, "[", "]", last) };
+  }
   const globalNames = [
     ...failure.facts.builtinNames,
     ...getAllBindings(definition.source)
@@ -138,37 +121,6 @@ function diagnoseTooManyArguments(failure: RuntimeFailure): Diagnosis | undefine
   };
 }
 
-function diagnoseClassAsInstance(
-  failure: RuntimeFailure,
-  call: Call,
-  definition: CodeNode,
-): Diagnosis | undefined {
-  const { receiver } = call;
-  if (!receiver || getType(failure, receiver) !== "type") {
-    return undefined;
-  }
-  if (call.name === "__init__") {
-    return {
-      cause: "base-init-without-self",
-      text: `When you call a method through its class, pass ‹self› first, or use ‹super().__init__(…)›.`,
-      edits: [replaceRange(receiver, "super()")],
-    };
-  }
-  const origin = findOrigin(failure, receiver);
-  const constructor = findMethod(getScope(definition), "__init__");
-  const needsArguments =
-    constructor && getParameters(constructor).filter(({ isRequired }) => isRequired).length > 1;
-  const instances = failure.facts.variables.filter(({ type }) => type === origin.text);
-  const instance = origin === receiver && instances.length === 1 ? instances[0]?.code : undefined;
-  const edit = instance ? replaceRange(receiver, instance) : appendToNode(origin, "()");
-  return {
-    cause: "class-not-instantiated",
-    text: `‹${origin.text}› on ${describeLine(failure, origin)} is the class itself, so there is no object to be ‹self›. ${instance ? `Call the method on your object, ‹${instance}›.` : `Make an object by calling the class: ‹${origin.text}(${needsArguments ? "…" : ""})›.`}`,
-    location: origin,
-    edits: instance || !needsArguments ? [edit] : undefined,
-  };
-}
-
 function diagnoseMissingArguments(failure: RuntimeFailure): Diagnosis | undefined {
   const call = asCall(failure.node);
   const [list] = getGroups(failure, /missing \d+ required [\w -]+: (.+)/);
@@ -181,6 +133,19 @@ function diagnoseMissingArguments(failure: RuntimeFailure): Diagnosis | undefine
     definition && isMethod(definition)
       ? diagnoseClassAsInstance(failure, call, definition)
       : undefined;
+  const packed = call.positional.find(
+    (argument) =>
+      getValue(failure, argument)?.type === "tuple" &&
+      getValue(failure, argument)?.length === missing.length + 1,
+  );
+  if (packed && !classDiagnosis) {
+    const text = `${quoteCode(packed.text)} is a tuple, which counts as one argument, so ‹${call.name}› has no value for ${formatCodeList(missing)}. Put ‹*› in front to pass its items separately.`;
+    return {
+      cause: "tuple-as-arguments",
+      text,
+      edits: [insertAt(packed.source, packed.from, "*")],
+    };
+  }
   const given = call.positional.map(({ text }) => text);
   const areInScope =
     call.keywords.length === 0 &&

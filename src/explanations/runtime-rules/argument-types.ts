@@ -12,7 +12,8 @@ import { describeType, quoteCode } from "@/explanations/wording";
 import { convertToInteger } from "./container-types";
 import { describeValue, getGroups, getType, getValue, isNumberType } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
-import { diagnoseTextAsNumber, findTextOperands, isNumericText } from "./text-to-number";
+import { findTextOperands, isNumericText } from "./number-conversion";
+import { diagnoseTextAsNumber } from "./text-to-number";
 
 function diagnoseIntegerArgument(failure: RuntimeFailure, call: Call): Diagnosis | undefined {
   const [type] = getGroups(failure, /^'(.+?)' object cannot be interpreted as an integer/);

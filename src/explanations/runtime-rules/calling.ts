@@ -43,7 +43,7 @@ function diagnoseShadowedFunction(
   const isIndexing =
     /^(list|dict|tuple)$/.test(name) &&
     type === name &&
-    /^(Number|String)$/.test(positional[0]?.kind ?? "") &&
+    positional[0]?.kind === (name === "dict" ? "String" : "Number") &&
     !ownFunction;
   if (!variable || isIndexing || (!ownFunction && !failure.facts.builtinNames.includes(name))) {
     return undefined;
@@ -161,7 +161,8 @@ function diagnoseValueCall(failure: RuntimeFailure, call: InvalidCall): Diagnosi
   if (
     /^(list|dict|tuple|str)$/.test(type) &&
     positional.length === 1 &&
-    !callee.kind.endsWith("String")
+    /^(VariableName|MemberExpression)$/.test(callee.kind) &&
+    (type === "dict" || !positional[0]?.kind.endsWith("String"))
   ) {
     const calls = getCalls(node.source).filter(
       (other) => other.callee.text === callee.text && other.positional.length === 1,
@@ -180,7 +181,10 @@ function diagnoseValueCall(failure: RuntimeFailure, call: InvalidCall): Diagnosi
   return {
     cause: "value-called",
     text: `${subject}, not a function, so it can't be called. An operator or a comma may be missing before the bracket.`,
-    edits: isTemplate ? [insertAt(node.source, callee.to, " %")] : undefined,
+    edits:
+      isTemplate || callee.kind.endsWith("String")
+        ? [insertAt(node.source, callee.to, isTemplate ? " %" : " +")]
+        : undefined,
   };
 }
 

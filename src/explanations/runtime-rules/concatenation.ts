@@ -1,12 +1,12 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { replaceRange } from "@/explanations/source/source-file";
-import type { TextEdit } from "@/explanations/source/source-file";
 import {
+  asCall,
   asOperation,
+  asSubscript,
   getAncestors,
-  getNodes,
   getStringContent,
-  wrapNodes,
+  wrapInCall,
 } from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import {
@@ -19,7 +19,10 @@ import {
   isNumberType,
 } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
-import { diagnoseTextAsNumber, findTextOperands, isNumericText } from "./text-to-number";
+import { findTextOperands, isNumericText } from "./number-conversion";
+import { diagnoseTextAsNumber } from "./text-to-number";
+import { getTerms, convertTermsToText, convertOtherJoins } from "./text-conversion";
+import type { TextEdit } from "@/explanations/source/source-file";
 
 /** The types of the two operands that Python's message names, left then right. */
 export function getOperandTypes(failure: RuntimeFailure): string[] {
@@ -46,56 +49,35 @@ export function findOutermost(
   return ancestors[endIndex - 1] ?? node;
 }
 
-export function getTerms(node: CodeNode): CodeNode[] {
-  const operation = asOperation(node);
-  return operation?.operator === "+"
-    ? [...getTerms(operation.left), ...getTerms(operation.right)]
-    : [node];
-}
-
 function holdsDigits(failure: RuntimeFailure, node: CodeNode): boolean {
-  const origin = findOrigin(failure, node);
-  const text = getValue(failure, node)?.text ?? getStringContent(origin);
-  return text === undefined
-    ? isInputCall(origin) ||
-        findTextOperands(failure, origin).some(
-          (part) => part !== origin && isInputCall(findOrigin(failure, part)),
-        )
-    : isNumericText(text);
+  const parts = findTextOperands(failure, findOrigin(failure, node));
+  const text = getValue(failure, node)?.text;
+  if (text !== undefined) {
+    return isNumericText(text);
+  }
+  return (
+    parts.length > 0 &&
+    parts.every((part) => {
+      const origin = findOrigin(failure, part);
+      const partText = getValue(failure, part)?.text ?? getStringContent(origin);
+      return partText === undefined
+        ? /^(input|split|readline)$/.test(
+            asCall(asSubscript(origin)?.container ?? origin)?.name ?? "",
+          ) || isInputCall(origin)
+        : isNumericText(partText);
+    })
+  );
 }
 
-/** Wraps each run of numbers in one `str()`, so that `"Sum " + a + b` still adds them. */
-function convertTermsToText(failure: RuntimeFailure, terms: CodeNode[]): TextEdit[] {
-  const types = terms.map((term) => getType(failure, term));
-  return terms.flatMap((term, index) => {
-    const continuesRun = isNumberType(types[index]) && isNumberType(types[index - 1]);
-    if (types[index] === "str" || continuesRun) {
-      return [];
-    }
-    const runLength = isNumberType(types[index])
-      ? [...types.slice(index), "str"].findIndex((type) => !isNumberType(type))
-      : 1;
-    return runLength === 1 && term.kind === "ParenthesizedExpression"
-      ? wrapNodes(term, "str", "")
-      : wrapNodes(term, "str(", ")", terms[index + runLength - 1]);
-  });
-}
-
-/** The same mistake in the file's other concatenations, where a term is known to be a number. */
-function convertOtherJoins(failure: RuntimeFailure, chain: CodeNode): TextEdit[] {
-  return getNodes(chain.source).flatMap((node) => {
-    const isChain =
-      node.from > chain.to &&
-      asOperation(node)?.operator === "+" &&
-      asOperation(node.parent)?.operator !== "+";
-    const terms = isChain ? getTerms(node) : [];
-    const hasWords = terms.some(
-      (term) => term.kind === "String" && !isNumericText(getStringContent(term)),
-    );
-    return hasWords && terms.some((term) => isNumberType(getType(failure, term)))
-      ? convertTermsToText(failure, terms)
-      : [];
-  });
+/** `number * 3` repeats the typed digits instead of raising, so the fix has to convert it too. */
+function convertTypedFactor(failure: RuntimeFailure, term: CodeNode): TextEdit[] {
+  const factors = asOperation(term)?.operator === "*" ? findTextOperands(failure, term) : [];
+  const typedFactors = factors.filter(
+    (factor) => isInputCall(findOrigin(failure, factor)) && holdsDigits(failure, factor),
+  );
+  return typedFactors.length === 0
+    ? []
+    : [...wrapInCall(term, "str"), ...typedFactors.flatMap((factor) => wrapInCall(factor, "int"))];
 }
 
 export function diagnoseConcatenation(failure: RuntimeFailure): Diagnosis | undefined {
@@ -147,7 +129,11 @@ export function diagnoseConcatenation(failure: RuntimeFailure): Diagnosis | unde
   }
   return {
     cause: "text-plus-value",
-    text: `‹+› can only join text to other text, but ${describeValue(failure, culprit, otherType)}. Turn it into text with ‹str()›, or use an f-string.`,
-    edits: [...convertTermsToText(failure, terms), ...convertOtherJoins(failure, chain)],
+    text: `‹+› can only join text (a string) to other text, but ${describeValue(failure, culprit, otherType)}. Turn it into text with ‹str()›, or use an f-string.`,
+    edits: [
+      ...convertTermsToText(failure, terms),
+      ...terms.flatMap((term) => convertTypedFactor(failure, term)),
+      ...convertOtherJoins(failure, chain),
+    ],
   };
 }

@@ -24,7 +24,8 @@ import {
   isNumberType,
 } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
-import { diagnoseTextAsNumber, isNumericText } from "./text-to-number";
+import { isNumericText } from "./number-conversion";
+import { diagnoseTextAsNumber } from "./text-to-number";
 import { diagnoseNotIterable, diagnoseUnpackedSingleValue } from "./iteration";
 
 /** Makes `node` a whole number: `//` where it comes from a division, and `int()` otherwise. */
@@ -111,18 +112,6 @@ function diagnoseIndexType(failure: RuntimeFailure): Diagnosis | undefined {
   const textIndexes = (index.kind === "Slice" ? index.children : [index]).filter((part) =>
     isNumericText(getValue(failure, part)?.text),
   );
-  const loop = container.kind === "VariableName" ? findBinding(container) : undefined;
-  if (loop?.kind === "loop" && loop.value && getType(failure, loop.value) === "dict") {
-    const text = `Looping over the dictionary ${quoteCode(loop.value.text)} gives its keys, so ${describeValue(failure, container)}. To reach the value, write ${quoteCode(`${loop.value.text}[${container.text}]`)}.`;
-    const lookups = findReads(loop.statement, container.text).filter(
-      (use) => asSubscript(use.parent)?.container === use,
-    );
-    return {
-      cause: "key-instead-of-value",
-      text,
-      edits: lookups.flatMap((use) => wrapNodes(use, `${loop.value?.text}[`, "]")),
-    };
-  }
   return (
     diagnoseItemAsIndex(subscript) ??
     diagnoseTextAsNumber(
@@ -157,6 +146,10 @@ function diagnoseNotSubscriptable(failure: RuntimeFailure): Diagnosis | undefine
   }
   if (type === "set") {
     const origin = findOrigin(failure, container);
+    if (index.kind === "String") {
+      const text = `${subject}, not a dictionary. A dictionary needs a colon between each key and its value: ‹{"key": value}›.`;
+      return { cause: "set-instead-of-dictionary", text, location: origin };
+    }
     const edits = origin.kind === "SetExpression" ? changeToList(origin) : undefined;
     return {
       cause: "index-on-set",

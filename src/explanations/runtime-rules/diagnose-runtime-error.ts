@@ -10,7 +10,7 @@ import { ARGUMENT_TYPE_RULES } from "./argument-types";
 import { ATTRIBUTE_RULES } from "./attributes";
 import { CALLING_RULES } from "./calling";
 import { CONTAINER_TYPE_RULES } from "./container-types";
-import { FILE_RULES } from "./files";
+import { FILE_RULES, diagnoseTextAsFile } from "./files";
 import { IMPORT_RULES, diagnoseShadowedModule } from "./imports";
 import { INDEX_RULES } from "./indexes";
 import { KEY_RULES } from "./keys";
@@ -23,9 +23,11 @@ import { RECURSION_RULES } from "./recursion";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { UNASSIGNED_NAME_RULES, UNBOUND_LOCAL_RULES } from "./unassigned-names";
 import { UNIMPORTED_NAME_RULES } from "./unimported-names";
-import { diagnoseUncalledFunction } from "./uncalled-functions";
+import { diagnoseUncalledFunction, diagnoseUncalledType } from "./uncalled-functions";
 import { VALUE_RULES } from "./values";
 import { ZERO_DIVISION_RULES } from "./zero-division";
+import { diagnoseAdjacentStrings } from "./adjacent-strings";
+import { LOOP_VARIABLE_RULES } from "./loop-variables";
 
 const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
   ["UnboundLocalError", UNBOUND_LOCAL_RULES],
@@ -35,7 +37,9 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
     [
       diagnoseShadowedModule,
       diagnoseUncalledFunction,
+      diagnoseUncalledType,
       diagnoseNoneValue,
+      ...LOOP_VARIABLE_RULES,
       ...CALLING_RULES,
       ...OPERAND_RULES,
       ...CONTAINER_TYPE_RULES,
@@ -49,6 +53,8 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
       diagnoseShadowedModule,
       diagnoseUncalledFunction,
       diagnoseNoneValue,
+      ...LOOP_VARIABLE_RULES,
+      diagnoseTextAsFile,
       ...OBJECT_ATTRIBUTE_RULES,
       ...ATTRIBUTE_RULES,
     ],
@@ -98,7 +104,12 @@ export function diagnoseRuntimeError(
   };
   const typeRules =
     facts.errorTypes.map((type) => RULES_BY_ERROR_TYPE.get(type)).find(Boolean) ?? [];
-  for (const rule of [diagnoseRaiseStatement, ...typeRules, ...PROGRAM_FLOW_RULES]) {
+  for (const rule of [
+    diagnoseRaiseStatement,
+    diagnoseAdjacentStrings,
+    ...typeRules,
+    ...PROGRAM_FLOW_RULES,
+  ]) {
     const diagnosis = rule(failure);
     if (diagnosis) {
       return diagnosis;

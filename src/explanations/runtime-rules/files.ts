@@ -8,6 +8,7 @@ import {
   setIndent,
 } from "@/explanations/source/source-file";
 import {
+  appendToNode,
   asCall,
   getAncestors,
   getCalls,
@@ -163,3 +164,26 @@ export const FILE_RULES: RuntimeRule[] = [
   diagnoseClosedFile,
   diagnoseInvalidMode,
 ];
+
+/** Reading or writing was attempted on a file's name, or on JSON text, instead of an open file. */
+export function diagnoseTextAsFile({
+  node,
+  message,
+  facts,
+}: RuntimeFailure): Diagnosis | undefined {
+  if (!/^'str' object has no attribute '(read|readlines?|write|close)'/.test(message)) {
+    return undefined;
+  }
+  const call = facts.libraryModule === "json" ? asCall(node) : undefined;
+  const isJsonText = call?.name === "load" && !call.positional[0]?.text.includes(".json");
+  return isJsonText
+    ? {
+        cause: "json-load-on-text",
+        text: "‹json.load()› reads an open file, but it was given text. To read JSON from text, use ‹json.loads()›.",
+        edits: [appendToNode(call.callee, "s")],
+      }
+    : {
+        cause: "file-not-opened",
+        text: "This line uses text, such as a file's name, as if it were an open file. Open it first with ‹open()›, and use what that gives back.",
+      };
+}

@@ -194,3 +194,14 @@ export function diagnoseMethodAsFunction({ node }: RuntimeFailure): Diagnosis | 
     edits: [replaceRange(call.node, replacement)],
   };
 }
+
+export function diagnoseMainGuard({ node }: RuntimeFailure): Diagnosis | undefined {
+  const comparison = node.parent;
+  return comparison && /^_*name_* *== *["']_*main_*["']$/.test(comparison.text)
+    ? {
+        cause: "main-guard",
+        text: 'This check needs two underscores on each side of both words: ‹__name__ == "__main__"›.',
+        edits: [replaceRange(comparison, '__name__ == "__main__"')],
+      }
+    : undefined;
+}

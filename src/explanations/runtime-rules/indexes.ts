@@ -1,7 +1,6 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findBinding } from "@/explanations/source/bindings";
-import { replaceRange } from "@/explanations/source/source-file";
-import type { TextEdit } from "@/explanations/source/source-file";
+import { findBinding, getBodyStatements } from "@/explanations/source/bindings";
+import { getLineRange, replaceRange } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asCall,
@@ -9,55 +8,13 @@ import {
   asSubscript,
   findAncestor,
   getDescendants,
+  insertLineAfter,
 } from "@/explanations/source/syntax-tree";
-import type { CodeNode, Subscript } from "@/explanations/source/syntax-tree";
 import { formatCount, quoteCode } from "@/explanations/wording";
 import { diagnoseItemAsIndex } from "./container-types";
 import { findOrigin, getValue, isInputCall } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
-
-interface IndexFailure extends RuntimeFailure {
-  subscript: Subscript;
-  length: number | undefined;
-  position: number | undefined;
-  /** Sentences that give the container's size and the position that was asked for. */
-  summary: string;
-}
-
-function createIndexRule(diagnose: (failure: IndexFailure) => Diagnosis | undefined): RuntimeRule {
-  return (failure) => {
-    const subscript = asSubscript(failure.node);
-    if (!subscript) {
-      return undefined;
-    }
-    const container = getValue(failure, subscript.container);
-    const index = getValue(failure, subscript.index);
-    const length = container?.length;
-    const position = index?.type === "int" ? Number(index.preview) : undefined;
-    const name = quoteCode(subscript.container.text);
-    const asked = position === undefined ? quoteCode(subscript.index.text) : String(position);
-    let size = `${name} has no position ${asked}. Positions start at 0.`;
-    if (length !== undefined) {
-      const positions =
-        length === 1 ? "its only position is 0" : `its positions go from 0 to ${length - 1}`;
-      size =
-        length === 0
-          ? `${name} is empty, so it has no position ${asked}.`
-          : `${name} has ${formatCount(length, container?.type === "str" ? "character" : "item")}, so ${positions}. This line asks for position ${asked}.`;
-    }
-    return diagnose({ ...failure, subscript, length, position, summary: size });
-  };
-}
-
-function subtractOne(node: CodeNode): TextEdit {
-  const operation = asOperation(node);
-  if (operation?.operator === "+" && operation.right.text === "1") {
-    return replaceRange(node, operation.left.text);
-  }
-  return node.kind === "Number"
-    ? replaceRange(node, String(Number(node.text) - 1))
-    : appendToNode(node, " - 1");
-}
+import { type IndexFailure, createIndexRule, subtractOne } from "./index-failure";
 
 function diagnoseAssignmentPastEnd({
   message,
@@ -180,6 +137,29 @@ function diagnoseWhileBound({ node, subscript, summary }: IndexFailure): Diagnos
   );
 }
 
+function diagnoseEarlyIncrement({ node, subscript, summary }: IndexFailure): Diagnosis | undefined {
+  const loop = findAncestor(node, "WhileStatement");
+  const body = loop ? getBodyStatements(loop) : [];
+  const name = subscript.index.text;
+  const update = body.find(({ text }) =>
+    [`${name}+=1`, `${name}=${name}+1`].includes(text.replace(/ /g, "")),
+  );
+  const last = body.at(-1);
+  if (!update || !last || update.from > node.from) {
+    return undefined;
+  }
+  return {
+    cause: "increment-before-use",
+    text: `${summary} Line ${update.line} adds 1 to ‹${name}› before it is used, which skips the first item and runs past the last. Move it to the end of the loop.`,
+    edits: loop?.text.includes("continue")
+      ? undefined
+      : [
+          replaceRange(getLineRange(node.source, update.line, update.line), ""),
+          insertLineAfter(last, update.text),
+        ],
+  };
+}
+
 function diagnoseIndexOutOfRange(failure: IndexFailure): Diagnosis {
   const { subscript, summary, length, position } = failure;
   const origin = findOrigin(failure, subscript.index);
@@ -267,6 +247,7 @@ export const INDEX_RULES: RuntimeRule[] = [
     ({ subscript }: IndexFailure) => diagnoseItemAsIndex(subscript),
     diagnoseLoopBound,
     diagnoseWhileBound,
+    diagnoseEarlyIncrement,
     diagnoseIndexOutOfRange,
   ].map(createIndexRule),
   diagnoseIndexErrorInCall,

@@ -27,6 +27,18 @@ export function diagnoseNotIterable(failure: RuntimeFailure): Diagnosis | undefi
   }
   if (getSibling(node, -1)?.kind === "in" && !operation?.operator.match(/^(in|not)$/)) {
     const text = `A ‹for› loop needs several items to go through, but ${describeValue(failure, node, type)}.`;
+    const variable = getSibling(node, -2)?.text;
+    if (
+      type === "int" &&
+      asCall(node)?.name !== "len" &&
+      (variable === "digit" || node.parent?.text.includes(`int(${variable})`))
+    ) {
+      return {
+        cause: "loop-over-digits",
+        text: `${text} To go through its digits, convert it with ‹str()›.`,
+        edits: wrapInCall(node, "str"),
+      };
+    }
     return isNumberType(type)
       ? {
           cause: "loop-over-number",
@@ -83,7 +95,18 @@ export function diagnoseUnpackedSingleValue(failure: RuntimeFailure): Diagnosis 
 }
 
 export function diagnoseLoopUnpacking(failure: RuntimeFailure, iterable: CodeNode): Diagnosis {
-  if (getType(failure, iterable) === "dict") {
+  const view = asCall(iterable);
+  if (view?.receiver && /^(keys|values)$/.test(view.name)) {
+    const text = `‹.${view.name}()› gives only the ${view.name}, one at a time. To get each key with its value, use ‹.items()›.`;
+    return {
+      cause: "loop-without-items",
+      text,
+      edits: [replaceRange(view.callee, `${view.receiver.text}.items`)],
+    };
+  }
+  if (
+    /^(dict|Counter|defaultdict|OrderedDict)$/.test(getType(failure, iterable) ?? view?.name ?? "")
+  ) {
     const text = `Looping over the dictionary ${quoteCode(iterable.text)} gives only its keys. To get each key with its value, use ‹.items()›.`;
     return { cause: "loop-without-items", text, edits: [appendToNode(iterable, ".items()")] };
   }

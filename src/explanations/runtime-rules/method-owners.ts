@@ -80,6 +80,10 @@ export function diagnoseListMethodOnOtherType(failure: AttributeFailure): Diagno
       edits: origin === owner ? undefined : wrapInCall(origin, "list"),
     };
   }
+  if (name === "append" && origin.text === "0") {
+    const text = `${subject}, because it starts as ‹0› on ${describeLine(failure, origin)}. To collect items, start with an empty list: ‹[]›.`;
+    return { cause: "append-to-number", text, edits: [replaceRange(origin, "[]")] };
+  }
   const argument = call.positional[0]?.text;
   const expression = new Map([
     ["append", `${owner.text} + ${argument}`],

@@ -4,68 +4,24 @@ import { replaceRange } from "@/explanations/source/source-file";
 import {
   asAttribute,
   asCall,
-  asOperation,
-  asSubscript,
+  containsRange,
   findCallOf,
-  findChild,
   getAncestors,
-  getDescendants,
-  wrapNodes,
+  getSibling,
 } from "@/explanations/source/syntax-tree";
-import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { differsOnlyInCase, findSimilarWord } from "@/explanations/spelling";
-import { getType, getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
   CALLABLE_TYPE,
-  renameUses,
   diagnoseForeignConstant,
   diagnoseForeignFunction,
-  diagnoseMissingSelf,
   diagnoseLoneWord,
+  diagnoseMainGuard,
   diagnoseMethodAsFunction,
+  diagnoseMissingSelf,
+  renameUses,
 } from "./foreign-names";
-
-function quoteWords(nodes: CodeNode[], isCertain: boolean): Diagnosis | undefined {
-  const word = nodes[0]?.text;
-  return isCertain
-    ? {
-        cause: "missing-quotes",
-        text: `Without quotes, Python reads ‹${word}› as the name of a variable, and there is none. To use it as text, put quotes around it: ‹"${word}"›.`,
-        edits: nodes.flatMap((node) => wrapNodes(node, '"', '"')),
-      }
-    : undefined;
-}
-
-/** `node` first, then the other undefined names that have the same role in its statement. */
-function findUnquotedWords({ node, statement, facts }: RuntimeFailure): CodeNode[] {
-  const header = findChild(statement, "Body")
-    ? getAncestors(node).find(({ parent }) => parent === statement)
-    : statement;
-  const others = getDescendants(
-    statement.kind === "IfStatement" ? statement : (header ?? node),
-  ).filter(
-    (other) =>
-      other.kind === "VariableName" &&
-      other !== node &&
-      other.parent?.kind === node.parent?.kind &&
-      other.parent?.kind !== "ArgList" &&
-      getBindings(node.source, other.text).length === 0 &&
-      !facts.builtinNames.includes(other.text),
-  );
-  return [node, ...others];
-}
-
-function diagnoseUnquotedKey(failure: RuntimeFailure): Diagnosis | undefined {
-  const { node } = failure;
-  const container =
-    asSubscript(node.parent?.parent)?.container ?? asCall(node.parent?.parent)?.receiver;
-  const isKey =
-    container && getValue(failure, container)?.items?.some(({ text }) => text === node.text);
-  const isLiteralKey =
-    node.parent?.kind === "DictionaryExpression" && node.source.content[node.to] === ":";
-  return quoteWords(findUnquotedWords(failure), isKey === true || isLiteralKey);
-}
+import { diagnoseUnquotedKey, diagnoseUnquotedWord } from "./unquoted-words";
 
 function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, facts } = failure;
@@ -75,10 +31,18 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
     .filter(({ type }) => !isCalled || CALLABLE_TYPE.test(type))
     .map(({ code }) => code)
     .reverse();
-  const builtins = isCalled || /Error|Exception/i.test(name) ? facts.builtinNames : [];
+  const builtins =
+    isCalled ||
+    /^(Try|Raise)Statement$/.test(node.parent?.kind ?? "") ||
+    /^(isinstance|map)$/.test(asCall(node.parent?.parent)?.name ?? "")
+      ? facts.builtinNames
+      : ["True", "False", "None"];
   const temporaries = getAllBindings(node.source).filter(
-    ({ kind, node: { parent } }) =>
-      kind === "loop" && parent && getAncestors(node).includes(parent),
+    ({ kind, value, node: { parent } }) =>
+      kind === "loop" &&
+      !(value && containsRange(value, node)) &&
+      parent &&
+      getAncestors(node).includes(parent),
   );
   const loopVariable = temporaries.find(
     ({ value }) => value && findSimilarWord(name, [value.text]) && value.text.length > name.length,
@@ -105,6 +69,7 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   const isDefinitionWrong =
     binding &&
     uses.length > 1 &&
+    !getBindings(node.source, name).some(({ kind }) => kind === "loop") &&
     binding.kind !== "import" &&
     findReads(binding.scope, candidate).length === 0 &&
     getBindings(node.source, candidate).length === 1;
@@ -116,7 +81,11 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
 }
 
 /** A variable that is set and never read is usually the one that the learner meant. */
-function diagnoseRenamedVariable({ node, facts }: RuntimeFailure): Diagnosis | undefined {
+function diagnoseRenamedVariable({
+  node,
+  facts,
+  statement,
+}: RuntimeFailure): Diagnosis | undefined {
   const name = node.text.toLowerCase();
   const isCalled = findCallOf(node) !== undefined;
   const visible = getAllBindings(node.source).filter(
@@ -149,15 +118,22 @@ function diagnoseRenamedVariable({ node, facts }: RuntimeFailure): Diagnosis | u
     .map((bindings) => bindings.filter((binding) => isRelated(binding.node.text.toLowerCase())))
     .find((bindings) => bindings.length > 0);
   const local = unread.filter(
-    ({ kind, statement }) =>
+    ({ kind, statement: owner }) =>
       (kind === "parameter" || kind === "loop") &&
-      getAncestors(node).includes(statement) &&
+      getAncestors(node).includes(owner) &&
       !/^[A-Z]/.test(node.text) &&
       !/range\(/.test(
-        kind === "loop" && node.text.length > 1 ? (statement.text.split("\n")[0] ?? "") : "",
+        kind === "loop" && node.text.length > 1 ? (owner.text.split("\n")[0] ?? "") : "",
       ),
   );
-  const candidates = related ?? local;
+  const justComputed = unread.filter(
+    (binding) =>
+      /^(Binary|Call)Expression$/.test(binding.value?.kind ?? "") &&
+      getSibling(binding.statement, 1) === statement &&
+      /^[a-z_]+$/.test(node.text) &&
+      !asAttribute(node.parent),
+  );
+  const candidates = related ?? (local.length > 0 ? local : justComputed);
   const [binding] = candidates;
   if (!binding || candidates.some((other) => other.node.text !== binding.node.text)) {
     return undefined;
@@ -167,29 +143,6 @@ function diagnoseRenamedVariable({ node, facts }: RuntimeFailure): Diagnosis | u
     text: `Nothing is called ‹${node.text}›. On line ${binding.node.line} you used the name ‹${binding.node.text}›, which may be the one you mean. A name has to be the same everywhere.`,
     edits: unread.includes(binding) ? renameUses(node, binding.node.text) : undefined,
   };
-}
-
-function diagnoseUnquotedWord(failure: RuntimeFailure): Diagnosis | undefined {
-  const { node } = failure;
-  const comparison = asOperation(node.parent);
-  const isComparedWithText =
-    comparison &&
-    /^[=!]=$/.test(comparison.operator) &&
-    comparison.right === node &&
-    getType(failure, comparison.left) === "str";
-  const isWholeValue =
-    /^(AssignStatement|ArrayExpression|ArgList|ReturnStatement|DictionaryExpression)$/.test(
-      node.parent?.kind ?? "",
-    );
-  const isWordLike =
-    /^(?:[A-Z][a-z]+|hello|hi|yes|no|red|green|blue|yellow|black|white|[rwa])$/.test(node.text);
-  const words = findUnquotedWords(failure);
-  const isWordList =
-    node.parent?.kind === "ArrayExpression" && (words.length > 1 || /["']/.test(node.parent.text));
-  return quoteWords(
-    words,
-    isComparedWithText === true || isWordList || (isWholeValue && isWordLike),
-  );
 }
 
 function diagnoseUndefinedName({ node }: RuntimeFailure): Diagnosis | undefined {
@@ -220,6 +173,7 @@ function diagnoseUndefinedName({ node }: RuntimeFailure): Diagnosis | undefined 
 }
 
 export const MISSPELLED_NAME_RULES: RuntimeRule[] = [
+  diagnoseMainGuard,
   diagnoseForeignConstant,
   diagnoseForeignFunction,
   diagnoseMissingSelf,

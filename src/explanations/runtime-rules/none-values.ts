@@ -1,14 +1,11 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findDefinition, findReturns, getBodyStatements } from "@/explanations/source/bindings";
-import { getIndent, getLineRange, insertAt, replaceRange } from "@/explanations/source/source-file";
-import type { TextEdit } from "@/explanations/source/source-file";
+import { findDefinition, findReturns } from "@/explanations/source/bindings";
+import { insertAt, replaceRange } from "@/explanations/source/source-file";
 import {
   asAttribute,
   asCall,
   asOperation,
   asSubscript,
-  getDescendants,
-  getLastLine,
   getSibling,
   getStatement,
 } from "@/explanations/source/syntax-tree";
@@ -16,9 +13,7 @@ import type { Call, CodeNode } from "@/explanations/source/syntax-tree";
 import { quoteCode } from "@/explanations/wording";
 import { describeLine, findOrigin, getType, traceValue } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
-
-const IN_PLACE_METHOD =
-  /^(sort|reverse|append|extend|insert|remove|clear|update|add|discard|shuffle)$/;
+import { IN_PLACE_METHOD, diagnoseMissingReturn } from "./missing-returns";
 
 /** The expressions whose values the failing operation used. */
 export function getInputs({ node, message }: RuntimeFailure): CodeNode[] {
@@ -80,79 +75,6 @@ function diagnoseInPlaceResult(failure: RuntimeFailure, call: Call): Diagnosis {
   };
 }
 
-function addReturn(definition: CodeNode): TextEdit[] | undefined {
-  const last = getBodyStatements(definition).at(-1);
-  const call = asCall(last?.children[0]);
-  const [printed, ...otherPrinted] = call?.name === "print" ? call.positional : [];
-  if (!last || !last.children[0]) {
-    return undefined;
-  }
-  if (printed && otherPrinted.length === 0 && !printed.kind.endsWith("String")) {
-    return [replaceRange(last, `return ${printed.text}`)];
-  }
-  if (
-    last.kind === "ExpressionStatement" &&
-    call?.name !== "print" &&
-    !IN_PLACE_METHOD.test(call?.name ?? "")
-  ) {
-    return [insertAt(last.source, last.from, "return ")];
-  }
-  const results = getDescendants(definition).flatMap((node) => {
-    const target = /^(Assign|Update)Statement$/.test(node.kind) ? node.children[0] : undefined;
-    const changed =
-      asCall(node)?.name === "append"
-        ? asCall(node)?.receiver
-        : (asSubscript(target)?.container ?? target);
-    return changed?.kind === "VariableName" ? [changed.text] : [];
-  });
-  const [firstResult] = results;
-  const isAccumulated =
-    /^(For|While)Statement$/.test(last.kind) &&
-    results.filter((name) => name === firstResult).length > 1;
-  const isUnambiguous =
-    new Set(results).size === 1 || last.kind === "AssignStatement" || isAccumulated;
-  const result = isAccumulated ? firstResult : results.at(-1);
-  const lastLine = getLastLine(last.children.at(-1)?.children.at(-1) ?? last);
-  const offset = getLineRange(
-    last.source,
-    lastLine,
-    Math.max(lastLine, /^(Assign|Expression|Update)/.test(last.kind) ? getLastLine(last) : 0),
-  ).to;
-  return result && isUnambiguous
-    ? [insertAt(last.source, offset, `${getIndent(last)}return ${result}\n`)]
-    : undefined;
-}
-
-function diagnoseMissingReturn(definition: CodeNode, name: string): Diagnosis {
-  const returns = findReturns(definition);
-  if (returns.every(({ children }) => children.length === 1)) {
-    const edits = returns.length === 0 ? addReturn(definition) : undefined;
-    const printHint = definition.text.includes("print(") ? " ‹print› only shows a value." : "";
-    return {
-      cause: "missing-return",
-      text: `The function ‹${name}› doesn't return a value, so calling it gives ‹None›.${printHint} Use ‹return› to hand the result back.`,
-      location: edits ? undefined : definition,
-      edits,
-    };
-  }
-  const droppedCalls = getDescendants(definition).filter(
-    (node) =>
-      node.kind === "ExpressionStatement" &&
-      !getSibling(node, 1) &&
-      node.children[0] &&
-      getDescendants(node).some((part) => asCall(part)?.name === name),
-  );
-  return {
-    cause: "partial-return",
-    text: `‹${name}› reached its end without meeting a ‹return› this time, so it gave back ‹None›. Make sure that every path through it returns a value.`,
-    location: droppedCalls[0] ?? definition,
-    edits:
-      droppedCalls.length > 0
-        ? droppedCalls.map((node) => insertAt(node.source, node.from, "return "))
-        : undefined,
-  };
-}
-
 function diagnosePrintResult(failure: RuntimeFailure, call: Call): Diagnosis {
   const { node, statement } = failure;
   const isClosedEarly = node.from === call.node.from && statement.kind === "ExpressionStatement";
@@ -208,7 +130,7 @@ export function diagnoseNoneValue(failure: RuntimeFailure): Diagnosis | undefine
     return diagnoseInPlaceResult(failure, inPlaceCall);
   }
   if (call && definition && !returnsNone) {
-    return diagnoseMissingReturn(definition, call.name);
+    return diagnoseMissingReturn(definition, call);
   }
   if (call?.name === "print") {
     return diagnosePrintResult(failure, call);

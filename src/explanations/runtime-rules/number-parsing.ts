@@ -11,7 +11,7 @@ import {
 import { quoteCode } from "@/explanations/wording";
 import { findOrigin, getGroups, isInputCall } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
-import { isNumericText } from "./text-to-number";
+import { isNumericText } from "./number-conversion";
 
 export function diagnoseInvalidNumber(failure: RuntimeFailure): Diagnosis | undefined {
   const [quoted] = getGroups(

@@ -27,7 +27,7 @@ import {
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import { formatCodeList } from "@/explanations/wording";
-import { diagnoseMisspelledConstructor } from "./argument-counts";
+import { diagnoseMisspelledConstructor } from "./constructors";
 import { createAttributeRule, renameAttribute } from "./attribute-failure";
 import type { AttributeFailure } from "./attribute-failure";
 import { describeLine, findOrigin } from "./runtime-failure";

@@ -14,13 +14,11 @@ import type { Operation } from "@/explanations/source/syntax-tree";
 import { describeType, quoteCode } from "@/explanations/wording";
 import { describeValue, getType, getValue, isNumberType } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
-import {
-  diagnoseTextAsNumber,
-  diagnoseTextItems,
-  findTextOperands,
-  isNumericText,
-} from "./text-to-number";
-import { getOperandTypes, findOutermost, getTerms, diagnoseConcatenation } from "./concatenation";
+import { findTextOperands, isNumericText } from "./number-conversion";
+import { diagnoseTextAsNumber, diagnoseTextItems } from "./text-to-number";
+import { getOperandTypes, findOutermost, diagnoseConcatenation } from "./concatenation";
+import { convertToInteger } from "./container-types";
+import { getTerms } from "./text-conversion";
 
 function diagnoseSumOfText(failure: RuntimeFailure): Diagnosis | undefined {
   const call = asCall(failure.node);
@@ -32,6 +30,15 @@ function diagnoseSumOfText(failure: RuntimeFailure): Diagnosis | undefined {
   }
   if (call?.name === "sum" && list && types[1] === "str") {
     return diagnoseTextItems(failure, list);
+  }
+  if (
+    call &&
+    /^(min|max)$/.test(call.name) &&
+    call.positional.length > 1 &&
+    types.includes("str")
+  ) {
+    const operands = call.positional.flatMap((argument) => findTextOperands(failure, argument));
+    return diagnoseTextAsNumber(failure, operands, "so it can't be compared with a number");
   }
   if ((call && list && /^(sort|sorted|min|max)$/.test(call.name)) || call?.name === "sort") {
     const [first, second] = types.map(describeType);
@@ -106,7 +113,9 @@ function diagnoseTextArithmetic(failure: RuntimeFailure): Diagnosis | undefined 
   const isTextProduct =
     /can't multiply sequence by non-int/.test(message) &&
     operation &&
-    ![operation.left, operation.right].some((side) => getType(failure, side) === "list");
+    ![operation.left, operation.right].some((side) =>
+      /^(list|tuple)$/.test(getType(failure, side) ?? ""),
+    );
   if (/bad operand type for unary \+: 'str'/.test(message)) {
     return {
       cause: "comma-and-plus",
@@ -124,11 +133,7 @@ function diagnoseTextArithmetic(failure: RuntimeFailure): Diagnosis | undefined 
   );
   const count = repeated === operation.left ? operation.right : operation.left;
   if (isTextProduct && repeated && message.includes("'float'")) {
-    return {
-      cause: "decimal-repeat-count",
-      text: `Text can only be repeated a whole number of times, but ${describeValue(failure, count, "float")}. Convert it with ‹int()›.`,
-      edits: wrapInCall(count, "int"),
-    };
+    return convertToInteger(failure, count, "Text can only be repeated a whole number of times");
   }
   if (otherType !== undefined && !isNumberType(otherType)) {
     return undefined;
@@ -149,7 +154,8 @@ function diagnoseTextArithmetic(failure: RuntimeFailure): Diagnosis | undefined 
     ...operands.filter((operand) => operand.kind !== "String"),
     ...operands.filter((operand) => operand.kind === "String"),
   ];
-  const fallback = getOperandTypes(failure)[0] === "str" ? operation.left : operation.right;
+  const fallback =
+    isTextProduct || getOperandTypes(failure)[0] === "str" ? operation.left : operation.right;
   const problem = isComparison
     ? "so it can't be compared with a number"
     : `so ‹${operation.operator}› can't do maths with it`;
@@ -197,15 +203,25 @@ function diagnoseListOperand(
     operation.right.text === `len(${list.text})`;
   const isCount =
     (operation.operator === "/" && list === operation.right) ||
-    (/^[<>]/.test(operation.operator) && /^(i|j|index)$/.test(operation.left.text));
+    (/^[<>]/.test(operation.operator) &&
+      (/^(i|j|index)$/.test(operation.left.text) ||
+        operation.right.text === "0" ||
+        getValue(failure, list)?.itemTypes?.some(isNumberType) === false));
   const edits = isAverage || isCount ? wrapInCall(list, isAverage ? "sum" : "len") : undefined;
   return types.some(isNumberType) ? { cause: "list-as-number", text, edits } : undefined;
 }
 
 function diagnoseOperandMismatch(failure: RuntimeFailure): Diagnosis | undefined {
   const operation = asOperation(failure.node);
-  const types = getOperandTypes(failure);
-  if (!operation || types.length === 0) {
+  const sides =
+    operation && failure.message.startsWith("can't multiply sequence")
+      ? [operation.left, operation.right]
+      : [];
+  const types = [
+    ...getOperandTypes(failure),
+    ...sides.flatMap((side) => getType(failure, side) ?? []),
+  ];
+  if (!operation || types.length !== 2) {
     return undefined;
   }
   const tuple = [operation.left, operation.right].find(

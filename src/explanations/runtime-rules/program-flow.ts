@@ -78,8 +78,29 @@ function diagnoseExhaustedIterator({ errorType, node }: RuntimeFailure): Diagnos
   );
 }
 
+function diagnoseUnavailableFeature({ message }: RuntimeFailure): Diagnosis | undefined {
+  return /not available (?:to programs )?on a phone/.test(message)
+    ? {
+        cause: "unavailable-feature",
+        text: `${message} Your code may be right, but this part needs a computer.`,
+      }
+    : undefined;
+}
+
+function diagnoseOverflow({ errorType, node }: RuntimeFailure): Diagnosis | undefined {
+  return errorType === "OverflowError" &&
+    (asOperation(node) || /^(exp|pow|float)$/.test(asCall(node)?.name ?? ""))
+    ? {
+        cause: "decimal-overflow",
+        text: `The answer to ${quoteCode(node.text)} is too large for a decimal number, which stops at about ‹1e308›. Check the values, or use whole numbers, which have no limit.`,
+      }
+    : undefined;
+}
+
 /** Rules that apply whatever the exception's class. */
 export const PROGRAM_FLOW_RULES: RuntimeRule[] = [
+  diagnoseUnavailableFeature,
+  diagnoseOverflow,
   diagnoseEndOfInput,
   diagnoseFailedAssertion,
   diagnoseChangeDuringLoop,

@@ -117,11 +117,13 @@ function diagnoseEndlessRecursion(failure: RuntimeFailure): Diagnosis | undefine
     return diagnoseUnreachedBaseCase(failure, definition, recursiveCall);
   }
   const statement = recursiveCall.parent;
-  const isNeverCalledOutside = definition.source.content.split(`${name}(`).length === 3;
+  const values = asCall(recursiveCall)?.positional ?? [];
+  const hasLiteralArguments =
+    values.length > 0 && values.every(({ kind }) => kind === "String" || kind === "Number");
   if (
     statement?.kind === "ExpressionStatement" &&
     !getSibling(statement, 1) &&
-    isNeverCalledOutside
+    hasLiteralArguments
   ) {
     return {
       cause: "call-inside-definition",

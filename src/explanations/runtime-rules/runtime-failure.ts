@@ -193,7 +193,8 @@ export function getType(failure: RuntimeFailure, node: CodeNode, depth = 0): str
       getType(failure, side, depth + 1),
     );
     const sequenceType = types.find((type) => type === "str" || type === "list");
-    const numberType = operation.operator === "/" || types.includes("float") ? "float" : types[0];
+    const numberType =
+      operation.operator === "/" || types.includes("float") ? "float" : types.find(isNumberType);
     return sequenceType && /^[+*%]$/.test(operation.operator) ? sequenceType : numberType;
   }
   return undefined;

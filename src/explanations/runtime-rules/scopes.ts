@@ -10,12 +10,7 @@ import {
   getScope,
 } from "@/explanations/source/bindings";
 import type { Binding } from "@/explanations/source/bindings";
-import {
-  getIndent,
-  getLineRange,
-  insertAt,
-  insertLineBefore,
-} from "@/explanations/source/source-file";
+import { insertAt, insertLineBefore } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asCall,
@@ -24,7 +19,7 @@ import {
   findChild,
   getCalls,
   getDescendants,
-  getLastLine,
+  insertLineAfter,
 } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import type { RuntimeFailure } from "./runtime-failure";
@@ -86,10 +81,7 @@ export function diagnoseLocalUsedOutside(failure: RuntimeFailure): Diagnosis | u
   if (!call || !isResultDropped || !lastStatement || (returns.length > 0 && !returnsName)) {
     return diagnosis;
   }
-  const lineEnd = getLineRange(node.source, lastStatement.line, getLastLine(lastStatement)).to;
-  const addedReturn = returnsName
-    ? []
-    : [insertAt(node.source, lineEnd, `${getIndent(lastStatement)}return ${name}\n`)];
+  const addedReturn = returnsName ? [] : [insertLineAfter(lastStatement, `return ${name}`)];
   return {
     ...diagnosis,
     edits: [insertAt(node.source, call.node.from, `${name} = `), ...addedReturn],

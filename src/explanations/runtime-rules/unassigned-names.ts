@@ -15,8 +15,8 @@ import {
 } from "@/explanations/source/source-file";
 import type { TextEdit } from "@/explanations/source/source-file";
 import {
-  asCall,
   asOperation,
+  containsRange,
   findAncestor,
   getAncestors,
   getDescendants,
@@ -26,7 +26,6 @@ import {
 } from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
-import { getType } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
   getScopeBindings,
@@ -34,13 +33,11 @@ import {
   diagnoseMissingScopeDeclaration,
   diagnoseMissingSelfPrefix,
 } from "./scopes";
-
-function getEnclosingLoops(node: CodeNode): CodeNode[] {
-  return getAncestors(node).filter(
-    (ancestor) =>
-      /^(For|While)Statement$/.test(ancestor.kind) && getScope(ancestor) === getScope(node),
-  );
-}
+import {
+  getEnclosingLoops,
+  diagnoseMisspelledFirstAssignment,
+  diagnoseMissingStartValue,
+} from "./start-values";
 
 function moveStatementBefore(statement: CodeNode, target: CodeNode, separator: string): TextEdit[] {
   const range = getLineRange(statement.source, statement.line, getLastLine(statement));
@@ -77,51 +74,6 @@ function diagnoseComparisonAsAssignment(failure: RuntimeFailure): Diagnosis | un
   };
 }
 
-function diagnoseMissingStartValue(failure: RuntimeFailure): Diagnosis | undefined {
-  const { node, statement, facts } = failure;
-  const name = node.text;
-  const bindings = getScopeBindings(failure);
-  const operation = asOperation(node.parent);
-  const method =
-    asCall(node.parent?.parent)?.receiver === node ? asCall(node.parent?.parent)?.name : undefined;
-  const isUpdated = bindings.some((binding) => binding.statement === statement);
-  const hasTypo =
-    findSimilarWord(
-      name,
-      facts.variables.map(({ code }) => code),
-    ) !== undefined;
-  if (
-    hasTypo ||
-    bindings.some((binding) => binding.kind !== "update" && binding.statement !== statement)
-  ) {
-    return undefined;
-  }
-  let startValue = method === "append" ? "[]" : undefined;
-  if (isUpdated && operation && /^[-+*]$/.test(operation.operator)) {
-    const otherType = getType(failure, operation.left === node ? operation.right : operation.left);
-    const numberStart = operation.operator === "*" ? "1" : "0";
-    startValue =
-      new Map([
-        ["str", '""'],
-        ["list", "[]"],
-      ]).get(otherType ?? "") ?? numberStart;
-  }
-  if (!startValue) {
-    return undefined;
-  }
-  const outermostLoop = getEnclosingLoops(node).at(-1);
-  const isGuessable =
-    operation?.operator !== "-" &&
-    (outermostLoop !== undefined || method !== undefined || operation?.operator === "+");
-  const firstUse = outermostLoop ?? statement;
-  return {
-    cause: "missing-start-value",
-    text: `This line builds on ‹${name}›, but ‹${name}› has no value yet. Give it a starting value first, such as ‹${name} = ${startValue}›${outermostLoop ? ", before the loop" : ""}.`,
-    location: firstUse,
-    edits: isGuessable ? [insertLineBefore(firstUse, `${name} = ${startValue}`)] : undefined,
-  };
-}
-
 function diagnoseUseBeforeDefinition(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, callSites, facts } = failure;
   const isLocal = failure.errorType === "UnboundLocalError";
@@ -142,6 +94,20 @@ function diagnoseUseBeforeDefinition(failure: RuntimeFailure): Diagnosis | undef
       cause: "loop-variable-unset",
       text: `The ‹while› line tests ‹${node.text}› before the loop has given it a value. Give it a starting value above the loop.`,
       edits: operator === "!=" ? [insertLineBefore(loop, `${node.text} = None`)] : undefined,
+    };
+  }
+  const sharedLoop = getEnclosingLoops(node).find((candidate) =>
+    containsRange(candidate, statement),
+  );
+  if (
+    sharedLoop &&
+    kind === "assignment" &&
+    (!target || target === statement || target.kind !== "ExpressionStatement")
+  ) {
+    return {
+      cause: "missing-start-value",
+      text: `The first time round the loop, this line needs ‹${node.text}› before line ${statement.line} has set it. Give it a starting value before the loop.`,
+      location: sharedLoop,
     };
   }
   const knownNames = [...facts.builtinNames, ...facts.variables.map(({ code }) => code)];
@@ -224,6 +190,7 @@ function diagnoseSkippedAssignment(failure: RuntimeFailure): Diagnosis | undefin
 export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
   diagnoseMissingSelfPrefix,
   diagnoseComparisonAsAssignment,
+  diagnoseMisspelledFirstAssignment,
   diagnoseMissingStartValue,
   diagnoseUseBeforeDefinition,
   diagnoseSkippedAssignment,
@@ -233,6 +200,7 @@ export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
 export const UNBOUND_LOCAL_RULES: RuntimeRule[] = [
   diagnoseMissingSelfPrefix,
   diagnoseMissingScopeDeclaration,
+  diagnoseMisspelledFirstAssignment,
   diagnoseMissingStartValue,
   diagnoseUseBeforeDefinition,
   diagnoseSkippedAssignment,

@@ -1,10 +1,17 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findDefinition, getParameters, isMethod } from "@/explanations/source/bindings";
+import {
+  findBinding,
+  findDefinition,
+  getParameters,
+  isMethod,
+} from "@/explanations/source/bindings";
 import { replaceRange } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asAttribute,
+  asCall,
   asSubscript,
+  findCallOf,
   getNodes,
 } from "@/explanations/source/syntax-tree";
 import { quoteCode } from "@/explanations/wording";
@@ -14,7 +21,7 @@ import type { RuntimeFailure } from "./runtime-failure";
 
 const FUNCTION_TYPE = /^(function|method|builtin_function_or_method|method_descriptor)$/;
 const TAKES_NO_ARGUMENTS =
-  /^(input|lower|upper|title|capitalize|[lr]?strip|split|keys|values|items|read|readlines?|copy|pop|random|now|today|time|isdigit)$/;
+  /^(input|lower|upper|title|capitalize|[lr]?strip|split|keys|values|items|read|readlines?|copy|pop|random|now|today|time|isdigit|splitlines|perf_counter|popleft|json|fetchall|fetchone)$/;
 
 export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, message, sources } = failure;
@@ -64,7 +71,29 @@ export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | u
     definition &&
     getParameters(definition).filter(({ isRequired }) => isRequired).length -
       (isMethod(definition) ? 1 : 0);
-  if (!definition && origin.kind === "VariableName" && name !== "input") {
+  const property = asAttribute(node)?.property.text;
+  const importStatement = findBinding(origin)?.statement;
+  if (property && importStatement?.text === `from ${name} import ${name}`) {
+    const text = `‹${importStatement.text}› makes ‹${name}› one function, not the whole module. To use ‹${name}.${property}›, write ‹import ${name}›.`;
+    return {
+      cause: "function-imported-as-module",
+      text,
+      edits: [replaceRange(importStatement, `import ${name}`)],
+    };
+  }
+  if (
+    failure.facts.builtinNames.includes(name) &&
+    origin === culprit &&
+    failure.facts.variables.some(({ code }) => code === property)
+  ) {
+    const text = `‹${name}› is a function, so its value goes in round brackets, not after a dot: ‹${name}(${property})›.`;
+    return {
+      cause: "dot-instead-of-call",
+      text,
+      edits: [replaceRange(findCallOf(node)?.node ?? node, `${name}(${property})`)],
+    };
+  }
+  if (!definition && origin.kind === "VariableName" && name !== "input" && !importStatement) {
     return {
       cause: "builtin-as-variable",
       text: `‹${name}› here is one of Python's own functions, because you never gave a variable of that name a value. Create your own variable first, ideally with another name, or call ‹${name}(…)›.`,
@@ -78,5 +107,24 @@ export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | u
       requiredCount === 0 || (!definition && TAKES_NO_ARGUMENTS.test(name))
         ? [appendToNode(origin, "()")]
         : undefined,
+  };
+}
+
+export function diagnoseUncalledType(failure: RuntimeFailure): Diagnosis | undefined {
+  const receiver = asCall(failure.node)?.receiver;
+  if (!receiver || !/^(descriptor '|unbound method )/.test(failure.message)) {
+    return undefined;
+  }
+  const origin = findOrigin(failure, receiver);
+  if (origin === receiver && origin.text !== "super") {
+    return {
+      cause: "builtin-as-variable",
+      text: `‹${origin.text}› here is Python's own type, not a variable of yours. Call the method on your own value.`,
+    };
+  }
+  return {
+    cause: "type-not-called",
+    text: `‹${origin.text}› on line ${origin.line} needs brackets after it: ‹${origin.text}()›. Without them it is the type itself.`,
+    edits: [appendToNode(origin, "()")],
   };
 }

@@ -1,5 +1,5 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findOccurrences, getBindings } from "@/explanations/source/bindings";
+import { findOccurrences, getAllBindings, getBindings } from "@/explanations/source/bindings";
 import { insertAt, insertLineBefore, replaceRange } from "@/explanations/source/source-file";
 import type { SourceFile, TextEdit } from "@/explanations/source/source-file";
 import { asAttribute, findAncestor, findCallOf, getNodes } from "@/explanations/source/syntax-tree";
@@ -156,10 +156,26 @@ function diagnoseUnimportedMember({ node, sources, facts }: RuntimeFailure): Dia
   if (!module || (!projectSource && (isVariableLike || hasTypo || isCalledType))) {
     return undefined;
   }
+  const members = projectSource
+    ? getAllBindings(projectSource)
+        .filter(({ scope }) => scope.kind === "Script")
+        .map((binding) => binding.node.text)
+    : Object.entries(MEMBERS_BY_MODULE).flatMap(([key, list]) =>
+        key === module ? list.split(" ") : [],
+      );
+  const unimportedNames = getNodes(node.source)
+    .filter(
+      ({ kind, text }) =>
+        kind === "VariableName" &&
+        members.includes(text) &&
+        getBindings(node.source, text).length === 0,
+    )
+    .map(({ text }) => text);
+  const statement = `from ${module} import ${[...new Set([name, ...unimportedNames])].join(", ")}`;
   return {
     cause: "missing-member-import",
-    text: `‹${name}› comes from ${projectSource ? `your file ${projectSource.fileName}` : `the module ‹${module}›`}, so it has to be imported first. Add ‹from ${module} import ${name}› at the top.`,
-    edits: [insertImport(node.source, `from ${module} import ${name}`)],
+    text: `‹${name}› comes from ${projectSource ? `your file ${projectSource.fileName}` : `the module ‹${module}›`}, so it has to be imported first. Add ‹${statement}› at the top.`,
+    edits: [insertImport(node.source, statement)],
   };
 }
 

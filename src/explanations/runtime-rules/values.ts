@@ -6,7 +6,8 @@ import { formatCount, quoteCode } from "@/explanations/wording";
 import { diagnoseLoopUnpacking } from "./iteration";
 import { describeValue, getGroups, getType, getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
-import { diagnoseTextAsNumber, isNumericText } from "./text-to-number";
+import { isNumericText } from "./number-conversion";
+import { diagnoseTextAsNumber } from "./text-to-number";
 import { diagnoseInvalidNumber, diagnoseNeedlessConversion } from "./number-parsing";
 
 function diagnoseUnpackCount(failure: RuntimeFailure): Diagnosis | undefined {

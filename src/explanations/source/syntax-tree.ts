@@ -1,5 +1,5 @@
 import { parser } from "@lezer/python";
-import { getLineNumber, insertAt } from "./source-file";
+import { getIndent, getLineNumber, getLineOffset, getLineText, insertAt } from "./source-file";
 import type { SourceFile, SourceLocation, SourceRange, TextEdit } from "./source-file";
 
 /** A node of the Lezer Python grammar. `kind` is its name there; comments are left out. */
@@ -117,8 +117,19 @@ export function getStatement(node: CodeNode): CodeNode {
   return getAncestors(node).find(({ kind }) => /Statement$|Definition$/.test(kind)) ?? node;
 }
 
+/** A block's range runs on over the comments that follow it, so this uses its last token. */
 export function getLastLine(node: CodeNode): number {
-  return getLineNumber(node.source, node.to);
+  const lastChild = /Statement$|Definition$|^Body$/.test(node.kind)
+    ? node.children.at(-1)
+    : undefined;
+  return lastChild ? getLastLine(lastChild) : getLineNumber(node.source, node.to);
+}
+
+export function insertLineAfter(statement: CodeNode, code: string): TextEdit {
+  const { source } = statement;
+  const line = getLastLine(statement);
+  const lineEnd = getLineOffset(source, line) + getLineText(source, line).length;
+  return insertAt(source, lineEnd, `\n${getIndent(statement)}${code}`);
 }
 
 export function unwrapParentheses(node: CodeNode): CodeNode {

@@ -75,6 +75,7 @@ function diagnoseInvalidName(failure: SyntaxFailure): Diagnosis[] {
   const words = name.split(/[ -]+/);
   if (
     name.includes(" - ") ||
+    (failure.statement.code.startsWith("for ") && failure.masked.split(name).length === 2) ||
     words.some((word) => KEYWORDS.includes(word) && word === words[0]) ||
     /^[\d -]*$/.test(name) ||
     (name.includes("-") &&
@@ -155,7 +156,7 @@ export const ASSIGNMENT_RULES: SyntaxRule[] = [
   }),
   createRewriteRule({
     cause: "assignment-in-return",
-    pattern: buildPattern`^return\s*(?:${NAME}\s*)?=(?!=)\s*`,
+    pattern: buildPattern`^return\s*(?:${NAME}\s*(?==.*(?:[-+*/]|\(.*\w.*\))))?=(?!=)\s*`,
     replacement: "return ",
     text: "‹return› is followed directly by the value to give back, with no ‹=›.",
   }),

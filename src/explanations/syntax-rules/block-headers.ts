@@ -149,7 +149,7 @@ export const BLOCK_HEADER_RULES: SyntaxRule[] = [
   diagnoseMisspelledKeyword,
   createRewriteRule({
     cause: "for-without-in",
-    pattern: buildPattern`^for (${NAME}(?:, ?${NAME})*)(?:\s*=\s*|\s+(?:from |on |inside )?)(?!in\b)(?=[^\s:,])`,
+    pattern: buildPattern`^for (?!.*\bin\b)(${NAME}(?:, ?${NAME})*)(?:\s*=\s*|\s+(?:from |on |inside )?)(?!in\b)(?=[^\s:,])`,
     replacement: "for $1 in ",
     text: (_, names) => `A ‹for› loop needs the word ‹in› after its variable: ‹for ${names} in …›.`,
   }),

@@ -66,6 +66,20 @@ export function findUnindentedBody(failure: SyntaxFailure, header: CodeLine): Co
   if (CLAUSE.test(paragraph[clauseIndex]?.code ?? "")) {
     return [errorLine, ...paragraph.slice(0, clauseIndex)];
   }
+  const definedName = /^(?:def|class) (\w+)/.exec(header.code)?.[1];
+  if (definedName && !paragraph.some(({ code }) => code.startsWith("return"))) {
+    const isClass = header.code.startsWith("class");
+    const candidates = isClass ? below : paragraph;
+    const endIndex = candidates.findIndex(
+      (line) =>
+        line.indent === errorLine.indent &&
+        !line.isContinuation &&
+        (isClass
+          ? !/^(def \w+\(self|@)/.test(line.code)
+          : line.code.startsWith("def ") || usesAny(failure, line, [definedName])),
+    );
+    return [errorLine, ...(endIndex === -1 ? candidates : candidates.slice(0, endIndex))];
+  }
   let count = 0;
   for (const [index, line] of paragraph.entries()) {
     const isNested = line.indent.length > errorLine.indent.length || line.isContinuation;

@@ -6,6 +6,7 @@ import {
   NAME,
   buildPattern,
   createRewriteRule,
+  isNameBound,
   rewriteCode,
 } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
@@ -98,17 +99,18 @@ function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
   const isHeader = BLOCK_KEYWORD.test(first.code);
   const diagnosis = {
     cause: "unclosed-bracket",
-    text: `The bracket ‹${opener}› on line ${first.line} is never closed, so Python reads the lines after it as part of this one. Add the missing closing ‹${CLOSER_BY_OPENER[opener]}›.`,
+    text: `The ${opener === "(" ? "round bracket (parenthesis)" : "bracket"} ‹${opener}› on line ${first.line} is never closed, so Python reads the lines after it as part of this one. Add the missing closing ‹${CLOSER_BY_OPENER[opener]}›.`,
     location: first,
   };
-  const assignmentIndex =
-    opener === "[" ? /(?<=\w\[[^=\]]*?)\s*[-+*/]?=/.exec(first.code)?.index : undefined;
+  const operatorIndex = (
+    opener === "[" ? /(?<=\w\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])/ : /(?<=^with .*) as /
+  ).exec(first.code)?.index;
   const innerEnds =
     opener === "(" && !first.code.startsWith("def ") ? findInnerEnds(first.code, isHeader) : [];
   const isBlockLayout = last !== first && /[([{]$/.test(first.code) && !/^[)\]}]/.test(last.code);
   const lastLineEnd = source.content.indexOf("\n", last.to);
   const edits = [
-    ...[...innerEnds, ...(assignmentIndex ? [assignmentIndex] : [])].map((index) =>
+    ...[...innerEnds, ...(operatorIndex ? [operatorIndex] : [])].map((index) =>
       insertAt(source, first.from + index, closers),
     ),
     ...(isBlockLayout && lastLineEnd !== -1
@@ -161,6 +163,38 @@ function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
   ];
 }
 
+/** Restores the bracket of a call such as `print"hi")`, `printtotal)` or `word.upper)`. */
+function insertCallOpener(failure: SyntaxFailure): string {
+  const ownNames = [...failure.masked.matchAll(/\bdef (\w+)\(/g)].map(([, name]) => name);
+  const callable = [
+    "print",
+    "input",
+    "range",
+    "len",
+    "int",
+    "str",
+    "float",
+    "round",
+    "sum",
+    "append",
+    ...ownNames,
+  ];
+  const pattern = new RegExp(String.raw`\b(${callable.join("|")}) ?(?=(\w+))`, "g");
+  const { code } = failure.statement;
+  const glued = [...code.matchAll(pattern)].find(
+    ({ 0: start, 2: rest = "" }) =>
+      !isNameBound(failure, start + rest) &&
+      (isNameBound(failure, rest) || callable.includes(rest) || /^(\d|f$)/.test(rest)),
+  );
+  if (glued) {
+    return `${code.slice(0, glued.index)}${glued[1]}(${code.slice(glued.index + glued[0].length)}`;
+  }
+  return code.replace(
+    /\b(?!(?:in|if|or|and|else|return)\b)(\w{3,}) ?(?=["'])|(\.[a-z]+|^def \w+|^\w+)(?=\):?$)/,
+    "$1$2(",
+  );
+}
+
 function diagnoseUnmatchedBracket(failure: SyntaxFailure): Diagnosis[] {
   const { source, statement, from } = failure;
   const closer = /^unmatched '(.)'/.exec(failure.message)?.[1];
@@ -179,10 +213,7 @@ function diagnoseUnmatchedBracket(failure: SyntaxFailure): Diagnosis[] {
   const rewrites =
     opener === "("
       ? [
-          statement.code.replace(
-            /\b(print|input|range|len|int|str|float|append|def \w+) ?(?=f?["']|(?<= )\w)/,
-            "$1(",
-          ),
+          insertCallOpener(failure),
           statement.code.replace(/= (?=[^()]*[-+,][^()]*\)(?: ?[*/]|(?<=,[^()]*\))$))/, "= ("),
         ]
       : [statement.code.replace(/= ?(?=[^[\]{}]*[,:][^[\]{}]*[\]}]$)/, `$&${opener}`)];
@@ -211,7 +242,7 @@ export const BRACKET_RULES: SyntaxRule[] = [
   }),
   createRewriteRule({
     cause: "slice-brackets",
-    pattern: buildPattern`(${NAME})\(([-\w ]*:[-\w :]*)\)`,
+    pattern: buildPattern`\b(?!input|print)(${NAME})\(([-\w ]*:[-\w :]*)\)`,
     replacement: "$1[$2]",
     text: (_, name, slice) => `A slice uses square brackets, not round ones: ‹${name}[${slice}]›.`,
   }),

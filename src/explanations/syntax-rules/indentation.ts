@@ -1,6 +1,6 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import type { CodeLine } from "@/explanations/source/masked-code";
-import { getIndentUnit, setIndent } from "@/explanations/source/source-file";
+import { getIndentUnit, getLineText, setIndent } from "@/explanations/source/source-file";
 import { BLOCK_KEYWORD, getStatementsAbove, takeLinesBelow } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
 import { CLAUSE, shiftLines, getBlock, getOpenLines, findUnindentedBody } from "./blocks";
@@ -20,7 +20,19 @@ function diagnoseMissingIndent(failure: SyntaxFailure): Diagnosis[] {
     return [];
   }
   const keyword = BLOCK_KEYWORD.exec(header.code)?.[1];
+  const skippedLines = lines.slice(header.line, errorLine.line - 1);
+  const isSetApart =
+    skippedLines.length > 0 &&
+    (errorLine.indent.length < header.indent.length ||
+      (keyword !== "class" && /^(def|class) /.test(errorLine.code)));
+  const hasOnlyComment =
+    skippedLines.some(
+      ({ line, indent }) =>
+        indent.length > header.indent.length && getLineText(source, line).trim() !== "",
+    ) && skippedLines.some(({ line }) => getLineText(source, line).trim() === "");
   const isEmpty =
+    isSetApart ||
+    hasOnlyComment ||
     errorLine === header ||
     errorLine.code === "" ||
     CLAUSE.test(errorLine.code) ||

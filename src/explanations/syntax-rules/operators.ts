@@ -55,7 +55,7 @@ function doubleEqualsSigns(code: string, startIndex: number): string {
 function diagnoseAssignmentInCondition(failure: SyntaxFailure): Diagnosis[] {
   const { statement } = failure;
   const startIndex = statement.code.search(
-    /\b(?:if|elif|while|assert)\b|^return\b(?=.*[-+*/%)].*=)/,
+    /\b(?:if|elif|while|assert)\b|^return\b(?! ?=)(?! \w+ ?=.*[-+*/])|(?<=^\w+ )=(?= \(?\w+(?: ?[-+*/%]|\())/,
   );
   const diagnosis = {
     cause: "assignment-in-condition",

@@ -1,10 +1,5 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import {
-  getLineText,
-  getRangeText,
-  insertAt,
-  replaceRange,
-} from "@/explanations/source/source-file";
+import { getRangeText, insertAt, replaceRange } from "@/explanations/source/source-file";
 import { KEYWORDS } from "@/explanations/spelling";
 import { quoteCode } from "@/explanations/wording";
 import {
@@ -16,6 +11,7 @@ import {
   rewriteCode,
 } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+import { diagnoseUnquotedText, diagnoseProseLine } from "./unquoted-text";
 
 const TOKEN = buildPattern`[frb]?"[^"]*"|[frb]?'[^']*'|${NAME}|\d[\d.]*|[^\s\uE000-\uF8FF]`;
 
@@ -68,33 +64,6 @@ function fillGaps(failure: SyntaxFailure, gaps: Gap[], separator: string): Diagn
   );
 }
 
-function diagnoseUnquotedText(failure: SyntaxFailure): Diagnosis | undefined {
-  const { source, errorLine } = failure;
-  const rawCode = getLineText(source, errorLine.line).slice(errorLine.indent.length).trimEnd();
-  const match =
-    /^(.*?\b(?:print|input)\()([^"()]+)\)+$/.exec(rawCode) ??
-    /^(\w+ = |return )([^"()]+)$/.exec(rawCode);
-  const [, before = "", text = ""] = match ?? [];
-  const words = [...text.matchAll(buildPattern`${NAME}`)].map(([word]) => word);
-  const [firstWord] = words;
-  const unboundCount = words.filter((word) => !isNameBound(failure, word)).length;
-  if (
-    !firstWord ||
-    text.startsWith("'") ||
-    /[+=[\]]/.test(text) ||
-    unboundCount * 2 < words.length ||
-    (isNameBound(failure, firstWord) && words.length < 3)
-  ) {
-    return undefined;
-  }
-  const from = errorLine.from + before.length;
-  return {
-    cause: "unquoted-text",
-    text: `${quoteCode(text)} has no quotes around it, so Python tries to read it as code. Put text between quotes.`,
-    edits: [replaceRange({ source, from, to: from + text.length }, `"${text}"`)],
-  };
-}
-
 function diagnoseMissingSeparator(failure: SyntaxFailure): Diagnosis[] {
   const { statement, unmask } = failure;
   const gaps = findGaps(statement.code);
@@ -105,7 +74,7 @@ function diagnoseMissingSeparator(failure: SyntaxFailure): Diagnosis[] {
   const between = `between ${quoteCode(unmask(gap.left))} and ${quoteCode(unmask(gap.right))}`;
   const comma = {
     cause: "missing-comma",
-    text: `There is no comma ${between}. Separate the items with ‹,›.`,
+    text: `There is no comma ${between}. Add one to separate the items.`,
     edits: fillGaps(failure, gaps, ","),
   };
   const plus = {
@@ -127,7 +96,8 @@ function diagnoseMissingSeparator(failure: SyntaxFailure): Diagnosis[] {
   }
   if (
     touchesString &&
-    (gap.enclosure === "input(" ||
+    (/^(input|write)\($/.test(gap.enclosure) ||
+      (gap.enclosure === "print(" && /^["'][.,:!?%]/.test(unmask(gap.right))) ||
       (gap.enclosure === "print(" && statement.code.includes("+")) ||
       (gap.enclosure === "" &&
         /^return |^[^=]*=/.test(statement.code) &&
@@ -150,25 +120,6 @@ function diagnoseMissingSeparator(failure: SyntaxFailure): Diagnosis[] {
     return [comma];
   }
   return [];
-}
-
-function diagnoseProseLine(failure: SyntaxFailure): Diagnosis | undefined {
-  const { source, errorLine } = failure;
-  const text = getLineText(source, errorLine.line).trim();
-  const firstWord = text.split(" ")[0] ?? "";
-  if (
-    !/^[A-Za-z][\w',.!?-]*(?: [\w',.!?-]+)+$/.test(text) ||
-    KEYWORDS.includes(firstWord) ||
-    errorLine.isContinuation ||
-    (text.split(" ").length < 3 && !/^[A-Z][a-z]+ [A-Za-z]+$/.test(text))
-  ) {
-    return undefined;
-  }
-  return {
-    cause: "comment-without-hash",
-    text: "This line reads like a note, but Python tries to run it as code. Start it with ‹#› to make it a comment.",
-    edits: [insertAt(source, errorLine.from, "# ")],
-  };
 }
 
 function diagnoseJoinedStatements(failure: SyntaxFailure): Diagnosis | undefined {
@@ -259,13 +210,19 @@ export const SEPARATOR_RULES: SyntaxRule[] = [
     cause: "semicolon-separator",
     pattern: /(?<=[([{][^]*);(?=[^]*[)\]}]:?$)/g,
     replacement: ",",
-    text: "Items inside brackets are separated by commas ‹,›, not semicolons ‹;›.",
+    text: "Items inside brackets are separated by commas, not semicolons.",
   }),
   createRewriteRule({
     cause: "dot-separator",
     pattern: /(?<=\([^]*)(?:(?<=["'])\.(?= \w|\s*["'\d])|(?<=\w)\.(?=\s*["']))/g,
     replacement: ",",
     text: "There is a full stop ‹.› between two values here. Separate them with a comma ‹,›.",
+  }),
+  createRewriteRule({
+    cause: "plus-before-option",
+    pattern: /(?<=\bprint\(.*[^,\s])\s*\+\s*(?=(?:end|sep) ?=)/g,
+    replacement: ", ",
+    text: "‹end› and ‹sep› are options of ‹print›, not text to join. Put a comma before them instead of ‹+›.",
   }),
   createRewriteRule({
     cause: "stray-dot",

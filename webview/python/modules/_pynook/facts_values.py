@@ -91,7 +91,7 @@ def get_type_name(value: object) -> str:
 
 
 def format_scalar(value: Any) -> str:
-    if type(value) is int and value.bit_length() > MAX_INTEGER_BITS:
+    if has_exact_type(value, (int,)) and value.bit_length() > MAX_INTEGER_BITS:
         return "…"
     if has_exact_type(value, (str, bytes)) and len(value) > MAX_TEXT_LENGTH:
         return repr(value[:MAX_TEXT_LENGTH]) + "…"
