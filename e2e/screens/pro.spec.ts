@@ -4,7 +4,7 @@ import { becomePro, configureFakeStore, getBuyButton } from "../billing-actions"
 import { test } from "../fixtures";
 import { inspectScreen } from "./inspect-screen";
 
-const NEVER_MS = 600_000;
+const LONG_DELAY_MS = 600_000;
 
 async function openPaywall(page: Page, config: Partial<FakeBillingConfig>) {
   await page.goto("/settings");
@@ -25,10 +25,17 @@ test("Paywall with a price, and the results of buying and restoring", async ({ p
   await page.getByText(/^Nothing to restore/).waitFor();
   await inspectScreen(page, "paywall-nothing-to-restore");
 
-  await configureFakeStore(page, { delayMs: NEVER_MS });
+  await configureFakeStore(page, { delayMs: LONG_DELAY_MS });
   await getBuyButton(page).click();
   await page.getByText("Buying…").waitFor();
   await inspectScreen(page, "paywall-buying");
+});
+
+test("Paywall after a refusal", async ({ page }) => {
+  await openPaywall(page, { buy: "refused" });
+  await getBuyButton(page).click();
+  await page.getByText(/^The store couldn't complete/).waitFor();
+  await inspectScreen(page, "paywall-refused");
 });
 
 test("Paywall without a price", async ({ page }) => {
@@ -41,7 +48,7 @@ test("Paywall without a price", async ({ page }) => {
   await page.getByText(/^Purchases are unavailable/).waitFor();
   await inspectScreen(page, "paywall-unavailable");
 
-  await configureFakeStore(page, { delayMs: NEVER_MS });
+  await configureFakeStore(page, { delayMs: LONG_DELAY_MS });
   await page.getByRole("button", { name: "Try again" }).click();
   await page.getByText("Loading price…").waitFor();
   await inspectScreen(page, "paywall-loading");

@@ -115,7 +115,7 @@ function listRuntimeNotices(rootDirectory: string): LicenceNotice[] {
     {
       name: "Python",
       version: readPythonVersion(rootDirectory),
-      licenceId: "Python-2.0.1",
+      licenceId: "PSF-2.0",
       sourceUrl: "https://github.com/python/cpython",
       text: getStandardText("Python-2.0.1", "2001 Python Software Foundation; All Rights Reserved"),
     },

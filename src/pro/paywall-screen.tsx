@@ -58,6 +58,6 @@ export function PaywallScreen(): ReactNode {
 
 const styles = StyleSheet.create(({ sizes, spacing }) => ({
   header: { minHeight: sizes.header, justifyContent: "center", paddingLeft: spacing[4] },
-  content: { paddingTop: spacing[8], paddingHorizontal: spacing[24], paddingBottom: spacing[24] },
+  content: { paddingTop: spacing[8], paddingHorizontal: spacing[16], paddingBottom: spacing[24] },
   title: { marginTop: spacing[16], marginBottom: spacing[8], fontSize: 28, lineHeight: 34 },
 }));

@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/card";
 import { CodeText } from "@/components/ui/code-text";
 import { Icon } from "@/components/ui/icon";
 import { InlineCode } from "@/components/ui/inline-code";
+import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
 import { colors, tintSurfaces } from "@/styles/tokens";
 
@@ -24,38 +25,41 @@ const FEATURES = [
 /** An example explanation, and the list of what Pro adds. */
 export function ProFeatures(): ReactNode {
   return (
-    <View style={styles.features}>
-      <Card>
-        <View style={styles.example}>
-          <CodeText tone="error">{"NameError: name 'totl' is not defined"}</CodeText>
-          <Text>
-            You created <InlineCode>total</InlineCode> on line 8, so this looks like a typo.
-          </Text>
-        </View>
-        <CodeText aria-label="Before: print(totl)" style={[styles.diffLine, styles.removedLine]}>
-          - print(totl)
-        </CodeText>
-        <CodeText aria-label="After: print(total)" style={[styles.diffLine, styles.addedLine]}>
-          + print(total)
-        </CodeText>
-      </Card>
-      {FEATURES.map(({ icon, title, detail }) => (
-        <View key={title} style={styles.feature}>
-          <Icon icon={icon} color={colors.accent} size={24} />
-          <View style={styles.featureText}>
-            <Text variant="label">{title}</Text>
-            <Text variant="meta" tone="muted">
-              {detail}
+    <>
+      <SectionLabel>For example</SectionLabel>
+      <View style={styles.features}>
+        <Card>
+          <View style={styles.example}>
+            <CodeText tone="error">{"NameError: name 'totl' is not defined"}</CodeText>
+            <Text>
+              You created <InlineCode>total</InlineCode> on line 8, so this looks like a typo.
             </Text>
           </View>
-        </View>
-      ))}
-    </View>
+          <CodeText aria-label="Before: print(totl)" style={[styles.diffLine, styles.removedLine]}>
+            - print(totl)
+          </CodeText>
+          <CodeText aria-label="After: print(total)" style={[styles.diffLine, styles.addedLine]}>
+            + print(total)
+          </CodeText>
+        </Card>
+        {FEATURES.map(({ icon, title, detail }) => (
+          <View key={title} style={styles.feature}>
+            <Icon icon={icon} color={colors.accent} size={24} />
+            <View style={styles.featureText}>
+              <Text variant="label">{title}</Text>
+              <Text variant="meta" tone="muted">
+                {detail}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  features: { marginTop: spacing[24], gap: spacing[24] },
+  features: { gap: spacing[24] },
   example: { padding: spacing[16], gap: spacing[12] },
   diffLine: { paddingHorizontal: spacing[16], paddingVertical: spacing[6] },
   removedLine: { color: colors.error, backgroundColor: colors.errorSurface },
