@@ -28,10 +28,10 @@ function createReporter(overrides) {
 async function startReporter() {
   createReporter();
   reporter.start();
-  await settle();
+  await flushTimers();
 }
 
-function settle() {
+function flushTimers() {
   return jest.advanceTimersByTimeAsync(3000);
 }
 
@@ -41,12 +41,15 @@ function createError(message, name = "TypeError") {
   return Object.assign(new Error(message), { name, stack });
 }
 
-function getRequestBodies() {
-  return fetchSpy.mock.calls.map(([, request]) => request.body);
+function expectOneRequestWithoutMarker() {
+  expect(fetchSpy).toHaveBeenCalledTimes(1);
+  const [url, { headers, body }] = fetchSpy.mock.calls[0];
+  // An envelope with an attachment is a byte array.
+  expect(JSON.stringify([url, headers, Buffer.from(body).toString()])).not.toContain(MARKER);
 }
 
 function getSentEvents() {
-  return getRequestBodies().map((body) => JSON.parse(body.split("\n")[2]));
+  return fetchSpy.mock.calls.map(([, { body }]) => JSON.parse(body.split("\n")[2]));
 }
 
 beforeAll(() => {
@@ -70,7 +73,7 @@ test("an event holds exactly the allowlisted fields", async () => {
   await startReporter();
 
   reporter.reportError(createError("Cannot save"));
-  await settle();
+  await flushTimers();
 
   const frame = {
     filename: "app:///main.jsbundle",
@@ -114,10 +117,9 @@ test.each([
   await startReporter();
 
   reporter.reportError(error);
-  await settle();
+  await flushTimers();
 
-  expect(fetchSpy).toHaveBeenCalledTimes(1);
-  expect(JSON.stringify(fetchSpy.mock.calls)).not.toContain(MARKER);
+  expectOneRequestWithoutMarker();
 });
 
 test("nothing on the SDK's scope is sent", async () => {
@@ -132,9 +134,9 @@ test("nothing on the SDK's scope is sent", async () => {
     .addAttachment({ filename: MARKER, data: MARKER });
 
   reporter.reportError(createError("Failed"));
-  await settle();
+  await flushTimers();
 
-  expect(getRequestBodies()).toEqual([expect.not.stringContaining(MARKER)]);
+  expectOneRequestWithoutMarker();
 });
 
 test("an uncaught error is sent, and still reaches the default handler", async () => {
@@ -142,10 +144,10 @@ test("an uncaught error is sent, and still reaches the default handler", async (
   const error = createError(MARKER);
 
   ErrorUtils.getGlobalHandler()(error, true);
-  await settle();
+  await flushTimers();
 
   expect(getSentEvents()).toMatchObject([{ level: "fatal" }]);
-  expect(getRequestBodies()).toEqual([expect.not.stringContaining(MARKER)]);
+  expectOneRequestWithoutMarker();
   expect(defaultErrorHandler).toHaveBeenCalledWith(error, true);
 });
 
@@ -153,16 +155,16 @@ test("an unhandled rejection is sent", async () => {
   await startReporter();
 
   rejectionTracker.onUnhandled(1, createError(MARKER));
-  await settle();
+  await flushTimers();
 
-  expect(getRequestBodies()).toEqual([expect.not.stringContaining(MARKER)]);
+  expectOneRequestWithoutMarker();
 });
 
 test("the SDK is not loaded before consent", async () => {
   const { loadSdk } = createReporter();
 
   reporter.reportError(createError("Before consent"));
-  await settle();
+  await flushTimers();
 
   expect(loadSdk).not.toHaveBeenCalled();
 });
@@ -172,7 +174,7 @@ test("the SDK is not loaded without a DSN", async () => {
 
   reporter.start();
   reporter.reportError(createError("No DSN"));
-  await settle();
+  await flushTimers();
 
   expect(loadSdk).not.toHaveBeenCalled();
 });
@@ -182,7 +184,7 @@ test("a withdrawal while the SDK loads prevents its initialisation", async () =>
 
   reporter.start();
   reporter.stop();
-  await settle();
+  await flushTimers();
 
   expect(Sentry.getClient()).toBeUndefined();
 });
@@ -194,9 +196,9 @@ test("errors after a withdrawal are not sent, even once consent is given again",
   reporter.reportError(createError("Reported"));
   ErrorUtils.getGlobalHandler()(createError("Uncaught"), false);
   reporter.start();
-  await settle();
+  await flushTimers();
   reporter.reportError(createError("After the new consent", "RangeError"));
-  await settle();
+  await flushTimers();
 
   expect(getSentEvents()).toMatchObject([{ exception: { values: [{ type: "RangeError" }] } }]);
 });
@@ -215,9 +217,9 @@ test("the native SDK receives no call", async () => {
   await startReporter();
 
   reporter.reportError(createError("Failed"));
-  await settle();
+  await flushTimers();
   reporter.stop();
-  await settle();
+  await flushTimers();
 
   expect(nativeCallSpy).not.toHaveBeenCalled();
 });
