@@ -1,5 +1,5 @@
+import "../disable-zod-jit";
 import { EditorView } from "@codemirror/view";
-import * as z from "zod";
 import { appMessageSchema, type AppMessage } from "@/editor/editor-messages";
 import { listenToApp } from "../app-bridge";
 import { goToLine, insertSymbol, runCommand } from "./commands";
@@ -8,9 +8,6 @@ import { runSearchCommand, setSearch } from "./search";
 import { sendMessage } from "./send-message";
 import { listenForShortcuts } from "./shortcuts";
 import { resolveSyntaxCheck } from "./syntax-marks";
-
-// Zod would otherwise compile its parsers with `Function`, which the page's policy forbids.
-z.config({ jitless: true });
 
 // On Android CodeMirror reads input from an EditContext unless this is false. An EditContext keeps
 // composing after a symbol key or a suggestion has changed the text, so the next key erases code,
