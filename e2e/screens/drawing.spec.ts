@@ -93,3 +93,13 @@ while True:
   await expect(page.getByRole("status")).toContainText("Stopped");
   await inspectScreen(page, "drawing-limit");
 });
+
+test("a lesson shows its drawing inline, and steps through it", async ({ page }) => {
+  await page.goto("/lesson/meet-the-turtle");
+  await getButton(page, "Run").first().click();
+  await expect(getButton(page, "Replay drawing")).toBeVisible();
+  await expect(getPicture(page).locator('path[fill="none"]').first()).toBeInViewport();
+  await inspectScreen(page, "drawing-in-lesson");
+  await getButton(page, "Step through").first().click();
+  await expect(page.getByText("Drawing so far")).toBeVisible();
+});

@@ -128,6 +128,24 @@ except Exception as error:
   expect(finalVariables.values).toBe("[Trap(), [], {}, 0, '', Trap()]");
 });
 
+test("is unaffected by a program that replaces builtins", async () => {
+  const code = "import builtins\nbuiltins.len = builtins.id = None\nnumbers = [1]\nprint(numbers)";
+  const { run, finalVariables } = await record(code);
+  expect(run).toMatchObject({ status: "finished", stdout: "[1]\n" });
+  expect(finalVariables).toEqual({ numbers: "[1]" });
+});
+
+test("shows a turtle by its position and heading", async () => {
+  const { finalVariables } = await record(`import turtle
+class Bug(turtle.Turtle):
+    def __init__(self):
+        super().__init__()
+bug = Bug()
+bug.right(90)
+bug.forward(5)`);
+  expect(finalVariables.bug).toMatch(/^Bug\(position=\(0.00,-5.00\), heading=270.0, /);
+});
+
 test("does not delay finalisers or consume iterators", async () => {
   const { run } = await record(`class Noisy:
     def __del__(self):

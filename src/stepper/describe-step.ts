@@ -68,6 +68,10 @@ export function describeStep(step: Step, stepCount: number): StepDescription {
   }
 }
 
+export function describeCaller({ line }: StackEntry): StepDescription {
+  return { tone: "neutral", sentence: `Line ${line} made a call that has not returned` };
+}
+
 function describeResult(result: RunResult, lineName: string): StepDescription {
   switch (result.status) {
     case "finished":

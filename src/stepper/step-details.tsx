@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SectionLabel } from "@/components/ui/section-label";
 import { DrawingSnapshot } from "@/drawing/drawing-snapshot";
 import { CallStack } from "./call-stack";
-import { describeStep, formatFrameName } from "./describe-step";
+import { describeCaller, describeStep, formatFrameName } from "./describe-step";
 import { StepOutput } from "./step-output";
 import { StepSummary } from "./step-summary";
 import type { StackEntry, Step, Trace } from "./trace";
@@ -44,7 +44,11 @@ export function StepDetails({
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <StepSummary description={describeStep(step, trace.steps.length)} />
+      <StepSummary
+        description={
+          isInnermost ? describeStep(step, trace.steps.length) : describeCaller(selectedEntry)
+        }
+      />
       {trace.drawing && (
         <>
           <SectionLabel>Drawing so far</SectionLabel>

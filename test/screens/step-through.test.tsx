@@ -75,6 +75,7 @@ test("shows a return value, and the caller's line when it is selected", async ()
   expect(screen.getByTestId("current-line")).toHaveTextContent(/return n \* 2/);
   fireEvent.press(screen.getByRole("radio", { name: "main.py, line 3" }));
   expect(screen.getByTestId("current-line")).toHaveTextContent(/maths.double/);
+  expect(screen.getByText("Line 3 made a call that has not returned")).toBeOnTheScreen();
 });
 
 test("asks for input while recording", async () => {

@@ -51,6 +51,10 @@ class _ClassLayout:
         namespaces = get_class_namespaces(cls)
         self.is_enum = get_module_name(type(cls)) == "enum"
         self.can_be_leaf = self.is_enum or can_be_scalar(cls)
+        module_names = [names.get("__module__") for names in namespaces]
+        self.is_turtle = any(
+            type(name) is str and name == "turtle.painter" for name in module_names
+        )
         fields = next((names["_fields"] for names in namespaces if "_fields" in names), None)
         self.tuple_fields = fields if self.base is tuple and type(fields) is tuple else None
 
@@ -153,7 +157,9 @@ def _read_children(value: Any, layout: _ClassLayout, limit: int) -> tuple[str, i
         return "list", len(value), value[:limit]
     if layout.base is None:
         attributes = list(layout.reader.read_attributes(value).items())
-        if layout.is_library_class:
+        if layout.is_turtle:
+            attributes = _summarise_turtle(dict(attributes))
+        elif layout.is_library_class:
             attributes = [item for item in attributes if not item[0].startswith("_")]
         if issubclass(layout.cls, BaseException):
             attributes.insert(0, ("args", vars(BaseException)["args"].__get__(value)))
@@ -165,6 +171,22 @@ def _read_children(value: Any, layout: _ClassLayout, limit: int) -> tuple[str, i
     if layout.base is dict:
         return "dict", length, _flatten_pairs(_read_dict_items(value), limit)
     return layout.form, length, list(islice(layout.base.__iter__(value), limit))
+
+
+def _summarise_turtle(attributes: dict[str, Any]) -> list[tuple[str, Any]]:
+    """Replaces a turtle's private state with the values that a learner steers."""
+    summary = [item for item in attributes.items() if item[0][:1] != "_" and item[0] != "screen"]
+    if "_checkpoints" not in attributes:
+        return summary  # `Turtle.__init__` has not run yet.
+    heading = (
+        90 - attributes["_rotation"] if attributes["_is_logo_mode"] else attributes["_rotation"]
+    )
+    pose = {
+        "position": attributes["_position"],
+        "heading": round(heading % 360 * attributes["_full_circle"] / 360, 6),
+    }
+    pen = {name: attributes["_pen"][name] for name in ("pendown", "pencolor", "pensize")}
+    return [*pose.items(), *pen.items(), *summary]
 
 
 def _read_dict_items(value: Any) -> Iterable[tuple[Any, Any]]:

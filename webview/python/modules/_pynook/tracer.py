@@ -4,6 +4,7 @@
 code, survives a RecursionError in a callback, and leaves `sys.settrace` to the program.
 """
 
+import builtins
 import sys
 from collections.abc import Callable
 from types import CodeType, FrameType, TracebackType
@@ -34,6 +35,7 @@ class TraceRecorder:
         self._entry_frame: FrameType | None = None
 
     def __enter__(self) -> None:
+        _pin_builtins()
         events = _monitoring.events
         handlers: dict[int, Callable[..., object]] = {
             events.PY_START: self._handle_start,
@@ -148,6 +150,13 @@ class TraceRecorder:
                 lines[traceback.tb_frame] = traceback.tb_lineno or 0
             traceback = traceback.tb_next
         return list(reversed(lines.items()))
+
+
+def _pin_builtins() -> None:
+    """Copies the builtins into the tracer's modules, since the program may replace any of them."""
+    for name, module in sys.modules.items():
+        if name.startswith("_pynook.trace"):
+            vars(module).update(vars(builtins) | vars(module))
 
 
 def _create_callback(handler: Callable[..., object]) -> Callable[..., object]:
