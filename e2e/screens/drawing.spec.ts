@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
+import { answerPrompt } from "../console/console-actions";
 import { test } from "../fixtures";
 import { getButton } from "../get-button";
-import { answerInput, runProgram } from "../stepper/program-actions";
+import { runProgram } from "../stepper/program-actions";
 import { inspectScreen } from "./inspect-screen";
 
 const FLOWER = `import turtle
@@ -34,7 +35,7 @@ async function getViewBox(page: Page) {
 
 test("animates a drawing in the Console, then zooms and pans it", async ({ page }) => {
   await runProgram(page, FLOWER);
-  await answerInput(page, "8");
+  await answerPrompt(page, "8");
   await getButton(page, "Skip to the end").click();
   await expect(getPicture(page).getByText("A flower")).toBeInViewport();
   await expect(getPicture(page).locator('[fill="#ffd700"]')).toHaveCount(8);

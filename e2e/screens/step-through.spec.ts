@@ -1,12 +1,8 @@
 import { expect } from "@playwright/test";
+import { answerPrompt } from "../console/console-actions";
 import { test } from "../fixtures";
 import { getButton } from "../get-button";
-import {
-  answerInput,
-  pressNextStep,
-  slideTo,
-  stepThroughProgram,
-} from "../stepper/program-actions";
+import { pressNextStep, slideTo, stepThroughProgram } from "../stepper/program-actions";
 import { inspectScreen } from "./inspect-screen";
 
 test("steps through a loop by button and by slider", async ({ page }) => {
@@ -50,7 +46,7 @@ class Bill:
   });
   await expect(page.getByRole("textbox", { name: "Program input" })).toBeVisible();
   await inspectScreen(page, "step-through-recording");
-  await answerInput(page, "0");
+  await answerPrompt(page, "0");
   await slideTo(page, 1);
   await expect(page.getByText("ZeroDivisionError: division by zero")).toBeVisible();
   await expect(page.getByTestId("current-line")).toContainText("return total / people");

@@ -21,11 +21,6 @@ export async function runProgram(page: Page, code: string) {
   await getButton(page, "Run").click();
 }
 
-export async function answerInput(page: Page, answer: string) {
-  await page.getByRole("textbox", { name: "Program input" }).fill(answer);
-  await getButton(page, "Send").click();
-}
-
 export async function pressNextStep(page: Page, pressCount: number) {
   for (let index = 0; index < pressCount; index += 1) {
     await getButton(page, "Next step").click();

@@ -2,7 +2,7 @@ import { expect, test } from "@playwright/test";
 import type { PythonRunner } from "@/runner/python-runner";
 import { type CompletionOptions, runToCompletion } from "@/runner/run-to-completion";
 import { getStepLocation } from "@/stepper/describe-step";
-import type { Frame, Step } from "@/stepper/trace";
+import type { Step } from "@/stepper/trace";
 import { MAX_STEP_COUNT, TraceBuilder } from "@/stepper/trace-builder";
 import { formatValue } from "@/stepper/trace-value";
 import { type BrowserRunner, launchBrowserRunner } from "../../scripts/browser-runner";
@@ -34,7 +34,7 @@ async function record(code: string, recordOptions: RecordOptions = {}) {
   return { run, steps, finalVariables: formatVariables(steps.at(-1)?.stack[0].frame) };
 }
 
-function formatVariables(frame: Frame | null | undefined) {
+function formatVariables(frame?: Step["module"]) {
   const variables = frame?.variables ?? [];
   return Object.fromEntries(variables.map(({ name, value }) => [name, formatValue(value)]));
 }

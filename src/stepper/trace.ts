@@ -2,7 +2,7 @@ import type { Drawing } from "@/drawing/drawing";
 import type { RunResult } from "@/runner/python-runner";
 import type { TraceValue } from "./trace-value";
 
-export interface Variable {
+interface Variable {
   name: string;
   value: TraceValue;
   /** The value before the latest change. Null while the variable has its first value. */

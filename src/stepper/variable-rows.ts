@@ -1,7 +1,7 @@
 import type { Frame } from "./trace";
 import { type ContainerValue, formatItemLabel, formatValue, type TraceValue } from "./trace-value";
 
-export type ValueChange =
+type ValueChange =
   | { kind: "unchanged" }
   | { kind: "created" }
   | { kind: "changed"; previousValue: TraceValue };
