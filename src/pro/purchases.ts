@@ -44,7 +44,7 @@ function getOutcome(result: BillingResult<Purchase>): PurchaseOutcome {
   return result.value.pro ? "owned" : "notOwned";
 }
 
-export function createPurchases({
+function createPurchases({
   billing,
   entitlement,
   flushStorage,

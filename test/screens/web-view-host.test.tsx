@@ -31,7 +31,7 @@ function getNativeView() {
 
 function emitNativeEvent(propName, nativeEvent = {}) {
   const event = { nativeEvent, persist() {}, preventDefault() {}, isDefaultPrevented: () => true };
-  act(() => getNativeView().props[propName](event));
+  act(() => void getNativeView().props[propName](event));
 }
 
 test("the page loads from the asset's local file", async () => {

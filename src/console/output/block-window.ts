@@ -12,7 +12,7 @@ export function sumHeights(heights: number[]): number {
 }
 
 /** Returns the index of the block at `offset`, or `heights.length` past the last block. */
-export function findIndexAtOffset(heights: number[], offset: number): number {
+function findIndexAtOffset(heights: number[], offset: number): number {
   let bottom = 0;
   const index = heights.findIndex((height) => {
     bottom += height;
