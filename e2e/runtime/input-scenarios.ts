@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
+import { runCase } from "../../scripts/python/run-case";
 import { assertFields, runCode, waitForEvent, type Scenario } from "./scenario";
 
 const NONDETERMINISTIC_PROGRAM = `
@@ -56,6 +57,13 @@ export const inputScenarios: Scenario[] = [
         stdinProvider: async () => answers.shift() ?? null,
       });
       assertFields(result, { stdout: "EOF when reading a line back\n" });
+    },
+  },
+  {
+    name: "a case that retries for ever after end of input times out",
+    async run(runner) {
+      const files = { "main.py": "while True:\n    try: input()\n    except: pass" };
+      assertFields(await runCase(runner, { files }, { cpuTimeoutMs: 300 }), { status: "timedOut" });
     },
   },
   {

@@ -168,6 +168,19 @@
       b'aGk=' b'z' b'x'
     stderr: ""
 
+- name: PBKDF2 gives the desktop's key
+  files:
+    main.py: |
+      import hashlib
+      print(hashlib.pbkdf2_hmac("sha256", b"secret", b"salt", 100).hex())
+      print(hashlib.pbkdf2_hmac("sha1", b"secret", b"salt", 2, 45).hex())
+  expected:
+    status: finished
+    stdout: |
+      a13497f38ea4d8c65daeb232d6b8a36dc599bee1ccc940254cf95ba98d5809c7
+      692f2add1acc6be37ee23b70e02e5ea4f847f5a7c75e7106c76c2d670b9043ad4df408dd3dff10f7302b680390
+    stderr: ""
+
 - name: collections and text modules work
   files:
     main.py: |

@@ -128,6 +128,14 @@
     stdout: "\e[H\e[2J\e[H\e[2J0 0\n"
     stderr: ""
 
+- name: subprocess clears the screen
+  files:
+    main.py: |
+      import subprocess
+      print(subprocess.run(["clear"]).returncode, subprocess.call("cls", shell=True))
+  expected:
+    stdout: "\e[H\e[2J\e[H\e[2J0 0\n"
+
 - name: another system command is refused
   files:
     main.py: |

@@ -551,9 +551,36 @@
   expected:
     status: error
     stdout: ""
+    stderr: |
+      Traceback (most recent call last):
+        File "main.py", line 1, in <module>
+          open("missing.txt")
+          ~~~~^^^^^^^^^^^^^^^
+      FileNotFoundError: [Errno 2] No such file or directory: 'missing.txt'
     errorType: FileNotFoundError
     errorFile: main.py
     errorLine: 1
+
+- name: file errors show the desktop's numbers
+  files:
+    main.py: |
+      import errno, os
+      os.mkdir("data")
+      for action in [lambda: os.mkdir("data"), lambda: open("data"), lambda: open("main.py/é"), lambda: os.remove("none")]:
+          try:
+              action()
+          except OSError as error:
+              print(error, errno.errorcode[error.errno])
+      print(OSError(44, "custom"), OSError("plain"))
+  expected:
+    status: finished
+    stdout: |
+      [Errno 17] File exists: 'data' EEXIST
+      [Errno 21] Is a directory: 'data' EISDIR
+      [Errno 20] Not a directory: 'main.py/é' ENOTDIR
+      [Errno 2] No such file or directory: 'none' ENOENT
+      [Errno 44] custom plain
+    stderr: ""
 
 - name: a traceback survives replaced builtins
   files:

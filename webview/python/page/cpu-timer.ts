@@ -26,8 +26,12 @@ export class CpuTimer {
     }
   }
 
+  /** Also checks the limit, because a page in the background gets messages but few ticks. */
   excludeTime(durationMs: number): void {
     this.usedMs -= durationMs;
+    if (this.interval !== null) {
+      this.tick();
+    }
   }
 
   private countElapsedTime(): void {

@@ -59,7 +59,8 @@ export class RunSupervisor {
   private cancelExecution(): void {
     if (this.state !== "ended") {
       this.cpuTimer.pause();
-      this.lease.cancel(this.state === "executing");
+      // On the shared-buffer channel, a worker that awaits input is blocked rather than idle.
+      this.lease.cancel(this.state === "executing" || this.lineBuffer !== null);
       this.state = "ended";
     }
   }
@@ -78,9 +79,9 @@ export class RunSupervisor {
     if (message.type === "resumed") {
       this.cpuTimer.resume();
     } else if (message.type === "progress") {
-      this.cpuTimer.excludeTime(message.sleptMs);
       message.events.forEach((event) => this.updateState(event));
       this.queue.push(message.events);
+      this.cpuTimer.excludeTime(message.sleptMs);
     }
   }
 

@@ -81,6 +81,7 @@ export interface EmscriptenModule {
   __Py_NoneStruct: Pointer;
   _main(argumentCount: number, argumentVector: Pointer): number;
   _run_main(): number;
+  _free(pointer: Pointer): void;
   _malloc(byteLength: number): Pointer;
   _sbrk(increment: 0): Pointer;
   _emscripten_stack_get_base(): Pointer;
@@ -88,6 +89,7 @@ export interface EmscriptenModule {
   _fopen(path: Pointer, mode: Pointer): Pointer;
   _Py_DecRef(object: Pointer): void;
   _Py_FinalizeEx(): number;
+  _PyErr_Clear(): void;
   _PyErr_GetRaisedException(): Pointer;
   _PyErr_SetString(type: Pointer, message: Pointer): void;
   _PyGILState_Ensure(): number;

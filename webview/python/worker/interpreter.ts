@@ -3,6 +3,7 @@ import type { Failure } from "@/runner/page-protocol";
 import type { SyntaxProblem } from "@/runner/python-runner";
 import { createBlockedImports } from "../patches/blocked-imports";
 import { narrowStackGuard, wrapDeallocators } from "../patches/deep-deallocation";
+import { showDesktopErrorNumbers } from "../patches/error-numbers";
 import { limitFileStorage } from "../patches/file-storage-limit";
 import { HeapLimit } from "../patches/heap-limit";
 import { executeSystemCommand } from "../patches/system-command";
@@ -182,7 +183,9 @@ export class Interpreter {
     );
     this.snapshot = boot.snapshot ?? (await this.startPython(readline));
     this.reset();
+    // These patches change the function table, which is not part of the snapshot.
     await wrapDeallocators(module, (moduleName, name) => this.importAttribute(moduleName, name));
+    showDesktopErrorNumbers(module, await this.importAttribute("builtins", "OSError"));
     this.restoreHeap();
   }
 

@@ -19,6 +19,7 @@ PATCHES = {
     "asyncio": "event_loop.patch_asyncio",
     "functools": "cache.patch_functools",
     "getpass": "secret_input.patch_getpass",
+    "hashlib": "key_derivation.patch_hashlib",
     "multiprocessing.process": "unavailable.patch_multiprocessing",
     "socket": "unavailable.patch_socket",
     "ssl": "unavailable.patch_ssl",

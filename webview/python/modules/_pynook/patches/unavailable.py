@@ -1,6 +1,7 @@
 """Modules that others import, but whose operations cannot work, fail with a sentence when used."""
 
 import _thread
+import os
 from collections.abc import Callable
 from typing import Any, NoReturn
 
@@ -34,7 +35,18 @@ def patch_ssl(ssl: Any) -> None:
 
 
 def patch_subprocess(subprocess: Any) -> None:
-    subprocess.Popen.__init__ = _create_refusal(OSError, NO_PROCESSES)
+    refuse = _create_refusal(OSError, NO_PROCESSES)
+
+    def call(args: object, **_options: object) -> int:
+        # Clearing the screen is the one command that works, as it does through os.system.
+        return os.system("clear") if args in ("clear", "cls", ["clear"], ["cls"]) else refuse()
+
+    def run(args: object, **_options: object) -> object:
+        return subprocess.CompletedProcess(args, call(args))
+
+    subprocess.Popen.__init__ = refuse
+    subprocess.call = call
+    subprocess.run = run
 
 
 def patch_multiprocessing(process: Any) -> None:
