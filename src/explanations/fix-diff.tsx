@@ -10,6 +10,8 @@ import { listDiffRows, type DiffRow } from "./diff-rows";
 import type { Fix } from "./fix";
 
 const MAX_VISIBLE_ROWS = 14;
+/** 13%. At the usual 16%, keywords fall below a contrast of 4.5 on an added row. */
+const ROW_ALPHA = "21";
 
 function DiffLine({ row }: { row: DiffRow }): ReactNode {
   const isAdded = row.kind === "added";
@@ -51,7 +53,7 @@ export function FixDiff({ fix }: { fix: Fix }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ colors, radii, spacing, tintSurfaces }) => ({
+const styles = StyleSheet.create(({ colors, radii, spacing, tints }) => ({
   diff: { borderRadius: radii.key, overflow: "hidden", backgroundColor: colors.sunken },
   row: {
     flexDirection: "row",
@@ -59,8 +61,8 @@ const styles = StyleSheet.create(({ colors, radii, spacing, tintSurfaces }) => (
     paddingHorizontal: spacing[8],
     paddingVertical: spacing[4],
   },
-  removed: { backgroundColor: tintSurfaces.red },
-  added: { backgroundColor: tintSurfaces.green },
+  removed: { backgroundColor: `${tints.red}${ROW_ALPHA}` },
+  added: { backgroundColor: `${tints.green}${ROW_ALPHA}` },
   code: { flex: 1 },
   note: { paddingHorizontal: spacing[8], paddingVertical: spacing[4] },
 }));

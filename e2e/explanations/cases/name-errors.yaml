@@ -2,7 +2,7 @@
   source: |
     größe = 5
     print(f"é {gröse} {gröse}")  # gröse
-  fixLine: 1
+  fixLine: 2
   fixedStdout: |
     é 5 5
 

@@ -409,3 +409,328 @@
     import threading
     threading.Thread(target=print).start()
   fixLine: 2
+
+- cause: misspelled-name
+  source: |
+    total = 5
+    print(totl)
+    print(totl * 2)
+  fixLine: 2
+  fixedStdout: |
+    5
+    10
+
+- cause: misspelled-name
+  source: |
+    try:
+        1 / 0
+    except ZeroDivisionError as error:
+        print(erorr)
+  fixLine: 4
+  fixedStdout: |
+    division by zero
+
+- cause: mismatched-quotes
+  source: |
+    print("*' * 2)
+  fixLine: 1
+  fixedStdout: |
+    **
+
+- cause: missing-comma
+  source: |
+    last = 2
+    print(list(range(1 last)))
+  fixLine: 2
+  fixedStdout: |
+    [1]
+
+- cause: missing-closing-quote
+  source: |
+    with open("a.txt", "w) as file:
+        print(file.write("a"))
+  fixLine: 1
+  fixedStdout: |
+    1
+
+- cause: unquoted-text
+  source: |
+    total = 1
+    print(The total is:, total)
+  fixLine: 2
+  fixedStdout: |
+    The total is: 1
+
+- cause: missing-quotes
+  source: |
+    city = london
+    print("In " + city)
+  fixLine: 1
+  fixedStdout: |
+    In london
+
+- cause: missing-quotes
+  source: |
+    print(open(notes.txt, "w").write("a"))
+  fixLine: 1
+  fixedStdout: |
+    1
+
+- cause: assignment-past-end
+  source: |
+    fib = [0, 1]
+    for i in range(2, 4):
+        fib[i] = fib[i - 1] + fib[i - 2]
+    print(fib)
+  fixLine: 3
+  fixedStdout: |
+    [0, 1, 1, 2]
+
+- cause: length-as-index
+  source: |
+    word = "ab"
+    i = len(word)
+    while i > 0:
+        print(word[i])
+        i -= 1
+  fixLine: 4
+  fixedStdout: |
+    b
+    a
+
+- cause: too-few-split-parts
+  source: |
+    line = "Bo,3"
+    parts = line.split(" ")
+    print(parts[1])
+  fixLine: 2
+  fixedStdout: |
+    3
+
+- cause: conversion-before-word-check
+  source: |
+    total = 0
+    while True:
+        x = int(input())
+        if x == "done":
+            break
+        total += x
+    print(total)
+  stdin:
+    - "1"
+    - "3"
+    - done
+  fixLine: 3
+  fixedStdout: |
+    4
+
+- cause: text-plus-value
+  source: |
+    a = 3
+    b = 1
+    print("Gap " + a - b + " left")
+    print("Gap " + b - a)
+  fixLine: 3
+  fixedStdout: |
+    Gap 2 left
+    Gap -2
+
+- cause: converted-before-calculating
+  source: |
+    total = 6
+    print("Mean " + str(total) / 3)
+  fixLine: 2
+  fixedStdout: |
+    Mean 2.0
+
+- cause: converted-before-calculating
+  source: |
+    print("Gap " + str(3) - str(1))
+  fixLine: 1
+  fixedStdout: |
+    Gap 2
+
+- cause: letter-plus-number
+  source: |
+    letter = "a"
+    print(chr(letter + 1))
+  fixLine: 2
+  fixedStdout: |
+    b
+
+- cause: text-plus-object
+  source: |
+    class A:
+        pass
+    print("Hi " + A())
+  fixLine: 3
+
+- cause: method-as-function
+  source: |
+    class A:
+        def show(self):
+            print(1)
+    a = A()
+    show(a)
+  fixLine: 5
+  fixedStdout: |
+    1
+
+- cause: missing-class-prefix
+  source: |
+    class A:
+        count = 0
+        def __init__(self):
+            count += 1
+    A()
+    print(A.count)
+  fixLine: 4
+  fixedStdout: |
+    1
+
+- cause: method-outside-class
+  source: |
+    class A:
+        def __init__(self):
+            self.x = 1
+            def show(self):
+                print(self.x)
+    A().show()
+  fixLine: 4
+  fixedStdout: |
+    1
+
+- cause: parameter-used-outside
+  source: |
+    def greet(name):
+        print(name)
+    greet(name)
+  fixLine: 3
+
+- cause: missing-comma
+  source: |
+    grid = [[1, 2]
+            [3, 4]]
+    print(grid)
+  fixLine: 1
+  fixedStdout: |
+    [[1, 2], [3, 4]]
+
+- cause: list-instead-of-dictionary
+  source: |
+    prices = []
+    prices["tea"] = 2
+    print(prices)
+  fixLine: 1
+  fixedStdout: |
+    {'tea': 2}
+
+- cause: misspelled-key
+  source: |
+    person = {"first_name": "Bo"}
+    print(person["name"])
+  fixLine: 2
+  fixedStdout: |
+    Bo
+
+- cause: function-as-method
+  source: |
+    print([2, 1].sorted())
+  fixLine: 1
+  fixedStdout: |
+    [1, 2]
+
+- cause: method-assigned
+  source: |
+    xs = []
+    xs.append = 3
+    print(xs)
+  fixLine: 2
+  fixedStdout: |
+    [3]
+
+- cause: sort-on-unordered
+  source: |
+    ages = {"a": 1}
+    ages.sort()
+  fixLine: 2
+
+- cause: function-not-called
+  source: |
+    import datetime
+    print(datetime.date.today.year > 1)
+  fixLine: 2
+  fixedStdout: |
+    True
+
+- cause: class-not-instantiated
+  source: |
+    import turtle
+    pen = turtle.Turtle
+    pen.forward(5)
+    print(pen.xcor())
+  fixLine: 2
+  fixedStdout: |
+    5.0
+
+- cause: def-instead-of-class
+  source: |
+    def Dog:
+        def bark(self):
+            print(1)
+    Dog().bark()
+  fixLine: 1
+  fixedStdout: |
+    1
+
+- cause: typed-loop-variable
+  source: |
+    for int i in range(1):
+        print(i)
+  fixLine: 1
+  fixedStdout: |
+    0
+
+- cause: default-case
+  source: |
+    match 2:
+        case 1:
+            print(1)
+        default:
+            print(2)
+  fixLine: 4
+  fixedStdout: |
+    2
+
+- cause: walrus-assignment
+  source: |
+    x := 5
+    print(x)
+  fixLine: 1
+  fixedStdout: |
+    5
+
+- cause: between-comparison
+  source: |
+    x = 3
+    if x is between 1 and 5:
+        print(1)
+  fixLine: 2
+  fixedStdout: |
+    1
+
+- cause: from-without-import
+  source: |
+    from math sqrt
+    print(sqrt(4))
+  fixLine: 1
+  fixedStdout: |
+    2.0
+
+- cause: f-after-string
+  source: |
+    x = 1
+    print("{x}"f)
+  fixLine: 2
+  fixedStdout: |
+    1

@@ -130,7 +130,7 @@ function diagnoseMissingArguments(failure: RuntimeFailure): Diagnosis | undefine
   const missing = [...list.matchAll(/'(.+?)'/g)].map(([, name = ""]) => name);
   const definition = findCalledDefinition(failure);
   const classDiagnosis =
-    definition && isMethod(definition)
+    !definition || isMethod(definition)
       ? diagnoseClassAsInstance(failure, call, definition)
       : undefined;
   const packed = call.positional.find(

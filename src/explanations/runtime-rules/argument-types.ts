@@ -9,7 +9,7 @@ import { replaceRange } from "@/explanations/source/source-file";
 import { asCall, asOperation, wrapInCall, wrapNodes } from "@/explanations/source/syntax-tree";
 import type { Call } from "@/explanations/source/syntax-tree";
 import { describeType, quoteCode } from "@/explanations/wording";
-import { convertToInteger } from "./container-types";
+import { convertToInteger } from "./index-types";
 import { describeValue, getGroups, getType, getValue, isNumberType } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { findTextOperands, isNumericText } from "./number-conversion";
@@ -200,7 +200,7 @@ function diagnoseStringMethodResult(failure: RuntimeFailure): Diagnosis | undefi
       : undefined;
   return {
     cause: "str-method-result",
-    text: `‹${name}› has to ‹return› text, but yours gives back ${describeType(type)}. Return one string, such as an f-string, instead of printing it.`,
+    text: `‹${name}› has to ‹return› text, but yours gives back ${describeType(type)}. Return one string, such as an f-string${printCall?.name === "print" ? ", instead of printing it" : ""}.`,
     location: printCall?.node ?? returned?.[0] ?? method,
     edits:
       returned?.length === 2 && returned[1] && isNumberType(type)

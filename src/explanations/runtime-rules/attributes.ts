@@ -1,13 +1,18 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { findBinding, getBindings } from "@/explanations/source/bindings";
 import { replaceRange } from "@/explanations/source/source-file";
-import { appendToNode, asAttribute, getNodes } from "@/explanations/source/syntax-tree";
+import {
+  appendToNode,
+  asAttribute,
+  getNodes,
+  unwrapParentheses,
+} from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import { describeType, formatCodeList, quoteCode } from "@/explanations/wording";
 import { createAttributeRule, renameAttribute } from "./attribute-failure";
 import type { AttributeFailure } from "./attribute-failure";
 import { describeLine, describeValue, findOrigin, isNumberType } from "./runtime-failure";
-import type { RuntimeRule } from "./runtime-failure";
+import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
   diagnoseDictionaryAttribute,
   diagnoseListMethodOnOtherType,
@@ -138,6 +143,18 @@ function diagnoseFunctionAsMethod(failure: AttributeFailure): Diagnosis | undefi
         ? `(${argument} in ${owner.text})`
         : `${argument} in ${owner.text}`,
     ],
+    [
+      name === "sorted" && call?.node.parent?.kind !== "ExpressionStatement",
+      `sorted(${owner.text})`,
+    ],
+    [
+      name === "reversed" && call?.node.parent?.kind !== "ExpressionStatement",
+      `${owner.text}[::-1]`,
+    ],
+    [
+      /^(substring|slice)$/.test(name),
+      `${owner.text}[${argument ?? ""}:${call?.positional[1]?.text ?? ""}]`,
+    ],
     [name === "equals" && argument !== undefined, `${owner.text} == ${argument}`],
     [name === "charAt" || (name === "get" && ownerType === "list"), `${owner.text}[${argument}]`],
     [name === "join" && ownerType === "list", `${argument ?? '""'}.join(${owner.text})`],
@@ -211,3 +228,20 @@ export const ATTRIBUTE_RULES: RuntimeRule[] = [
   diagnoseTextMethodOnOtherType,
   diagnoseWrongName,
 ].map(createAttributeRule);
+
+export function diagnoseAssignedMethod({
+  node,
+  statement,
+  message,
+}: RuntimeFailure): Diagnosis | undefined {
+  const value = statement.kind === "AssignStatement" ? statement.children[2] : undefined;
+  if (!value || !/^'(list|set|dict)' object attribute '\w+' is read-only/.test(message)) {
+    return undefined;
+  }
+  const replacement = `${node.text}(${unwrapParentheses(value).text})`;
+  return {
+    cause: "method-assigned",
+    text: `${quoteCode(node.text)} is a method, so call it with brackets instead of using ‹=›: ${quoteCode(replacement)}.`,
+    edits: [replaceRange(statement, replacement)],
+  };
+}

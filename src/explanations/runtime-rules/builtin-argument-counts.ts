@@ -30,7 +30,11 @@ export function diagnoseBuiltinArgumentCount(failure: RuntimeFailure): Diagnosis
       edits: [replaceRange({ ...first, to: last.to }, joined)],
     };
   }
-  if (first && second && /^(append|sum|list|set|tuple|sorted|len|join|choice)$/.test(name)) {
+  if (
+    first &&
+    second &&
+    /^(append|sum|list|set|tuple|sorted|len|join|choice|mean|median)$/.test(name)
+  ) {
     const text = `‹${name}()› takes one argument, but this call gives it ${positional.length}. ${name === "append" ? "To add several items, give ‹extend()› a list." : "Put the values in a list with square brackets."}`;
     const rename =
       name === "append" && receiver

@@ -159,10 +159,10 @@ function diagnoseValueCall(failure: RuntimeFailure, call: InvalidCall): Diagnosi
     };
   }
   if (
-    /^(list|dict|tuple|str)$/.test(type) &&
+    /^(list|dict|tuple|str|Counter|defaultdict)$/.test(type) &&
     positional.length === 1 &&
     /^(VariableName|MemberExpression)$/.test(callee.kind) &&
-    (type === "dict" || !positional[0]?.kind.endsWith("String"))
+    (/dict|Counter/.test(type) || !positional[0]?.kind.endsWith("String"))
   ) {
     const calls = getCalls(node.source).filter(
       (other) => other.callee.text === callee.text && other.positional.length === 1,

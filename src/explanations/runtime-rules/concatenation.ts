@@ -23,6 +23,8 @@ import { findTextOperands, isNumericText } from "./number-conversion";
 import { diagnoseTextAsNumber } from "./text-to-number";
 import { getTerms, convertTermsToText, convertOtherJoins } from "./text-conversion";
 import type { TextEdit } from "@/explanations/source/source-file";
+import { findDefinition, findMethod } from "@/explanations/source/bindings";
+import { quoteCode } from "@/explanations/wording";
 
 /** The types of the two operands that Python's message names, left then right. */
 export function getOperandTypes(failure: RuntimeFailure): string[] {
@@ -90,7 +92,7 @@ export function diagnoseConcatenation(failure: RuntimeFailure): Diagnosis | unde
   ) {
     return undefined;
   }
-  const chain = findOutermost(operation.node, /^\+$/, false);
+  const chain = findOutermost(operation.node, /^[-+]$/, false);
   const terms = getTerms(chain);
   const textTerms = terms.filter((term) => getType(failure, term) === "str");
   const otherType = leftType === "str" ? rightType : leftType;
@@ -122,6 +124,15 @@ export function diagnoseConcatenation(failure: RuntimeFailure): Diagnosis | unde
       ],
     };
   }
+  if (asCall(chain.parent?.parent)?.name === "chr" && leftType === "str") {
+    const text = `${describeValue(failure, operation.left, "str")}, so a number can't be added to it. Get the letter's code with ‹ord()› first.`;
+    return { cause: "letter-plus-number", text, edits: wrapInCall(operation.left, "ord") };
+  }
+  const ownClass = findDefinition(failure.sources, otherType ?? "");
+  if (ownClass && !findMethod(ownClass, "__str__")) {
+    const text = `‹+› can only join text to other text, but ${describeValue(failure, culprit, otherType)}. Join one of its attributes instead, or give the class a ‹__str__› method and use ‹str()›.`;
+    return { cause: "text-plus-object", text };
+  }
   const isUpdate = chain.kind === "UpdateStatement";
   if (isUpdate && terms[0] && getType(failure, terms[0]) !== "str") {
     const text = `${describeValue(failure, operation.left, leftType)}, so text can't be added to it. Start it as ‹""› to build text, or convert the text with ‹int()› to add numbers.`;
@@ -134,6 +145,37 @@ export function diagnoseConcatenation(failure: RuntimeFailure): Diagnosis | unde
       ...convertTermsToText(failure, terms),
       ...terms.flatMap((term) => convertTypedFactor(failure, term)),
       ...convertOtherJoins(failure, chain),
+    ],
+  };
+}
+
+/** Handles `str(total) / 3`, where the conversion closes before the calculation ends. */
+export function diagnoseEarlyConversion(failure: RuntimeFailure): Diagnosis | undefined {
+  const operation = asOperation(failure.node);
+  const left = operation && asCall(getTerms(operation.left).at(-1));
+  const [value] = left?.name === "str" ? left.positional : [];
+  if (
+    !operation ||
+    !left ||
+    !value ||
+    !/^(-|\/\/?|\*\*?)$/.test(operation.operator) ||
+    !isNumberType(getType(failure, value))
+  ) {
+    return undefined;
+  }
+  const right = asCall(operation.right);
+  const rightValue = (right?.name === "str" ? right.positional[0] : undefined) ?? operation.right;
+  const [first, second] = [value, rightValue].map((side) =>
+    side.kind === "BinaryExpression" && side !== operation.right ? `(${side.text})` : side.text,
+  );
+  return {
+    cause: "converted-before-calculating",
+    text: `${quoteCode(left.node.text)} is already text, so ‹${operation.operator}› can't do maths with it. Do the calculation inside the brackets of ‹str()›.`,
+    edits: [
+      replaceRange(
+        { ...left.node, to: operation.right.to },
+        `str(${first} ${operation.operator} ${second})`,
+      ),
     ],
   };
 }

@@ -11,13 +11,15 @@ import { appendToNode } from "@/explanations/source/syntax-tree";
 import type { Call, CodeNode } from "@/explanations/source/syntax-tree";
 import { describeLine, findOrigin, getGroups, getType } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
+import { findSimilarWord } from "@/explanations/spelling";
 
 export function diagnoseMisspelledConstructor(classDefinition: CodeNode): Diagnosis | undefined {
   const method = getAllBindings(classDefinition.source).find(
     ({ kind, scope, node }) =>
       kind === "function" &&
       scope === classDefinition &&
-      /^_*(init|int|inti|innit|intit|ini|initi|constructor)_*$/i.test(node.text) &&
+      (node.text === "constructor" || findSimilarWord(node.text, ["__init__"]) !== undefined) &&
+      /^(_|init$|constructor$)/i.test(node.text) &&
       node.text !== "__init__",
   );
   return method && !findMethod(classDefinition, "__init__")
@@ -44,10 +46,15 @@ export function diagnoseMissingConstructor(failure: RuntimeFailure): Diagnosis |
 export function diagnoseClassAsInstance(
   failure: RuntimeFailure,
   call: Call,
-  definition: CodeNode,
+  definition: CodeNode | undefined,
 ): Diagnosis | undefined {
   const { receiver } = call;
-  if (!receiver || getType(failure, receiver) !== "type") {
+  // A library class may have class methods, so only an alias such as `pen = Turtle` is certain.
+  if (
+    !receiver ||
+    getType(failure, receiver) !== "type" ||
+    (!definition && findOrigin(failure, receiver) === receiver)
+  ) {
     return undefined;
   }
   if (call.name === "__init__") {
@@ -58,7 +65,7 @@ export function diagnoseClassAsInstance(
     };
   }
   const origin = findOrigin(failure, receiver);
-  const constructor = findMethod(getScope(definition), "__init__");
+  const constructor = definition && findMethod(getScope(definition), "__init__");
   const needsArguments =
     constructor && getParameters(constructor).filter(({ isRequired }) => isRequired).length > 1;
   const instances = failure.facts.variables.filter(({ type }) => type === origin.text);

@@ -7,7 +7,7 @@ import type { CodeNode } from "@/explanations/source/syntax-tree";
 import type { RunResult } from "@/runner/python-runner";
 import { ARGUMENT_COUNT_RULES } from "./argument-counts";
 import { ARGUMENT_TYPE_RULES } from "./argument-types";
-import { ATTRIBUTE_RULES } from "./attributes";
+import { ATTRIBUTE_RULES, diagnoseAssignedMethod } from "./attributes";
 import { CALLING_RULES } from "./calling";
 import { CONTAINER_TYPE_RULES } from "./container-types";
 import { FILE_RULES, diagnoseTextAsFile } from "./files";
@@ -55,6 +55,7 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
       diagnoseNoneValue,
       ...LOOP_VARIABLE_RULES,
       diagnoseTextAsFile,
+      diagnoseAssignedMethod,
       ...OBJECT_ATTRIBUTE_RULES,
       ...ATTRIBUTE_RULES,
     ],

@@ -11,7 +11,7 @@ import {
   insertLineAfter,
 } from "@/explanations/source/syntax-tree";
 import { formatCount, quoteCode } from "@/explanations/wording";
-import { diagnoseItemAsIndex } from "./container-types";
+import { diagnoseItemAsIndex } from "./index-types";
 import { findOrigin, getValue, isInputCall } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { type IndexFailure, createIndexRule, subtractOne } from "./index-failure";
@@ -26,10 +26,14 @@ function diagnoseAssignmentPastEnd({
 }: IndexFailure): Diagnosis | undefined {
   const value = statement.kind === "AssignStatement" ? statement.children[2] : undefined;
   const loopCall = asCall(findBinding(subscript.index)?.value);
-  if (!message.includes("assignment") || !value || (length !== 0 && loopCall?.name === "range")) {
+  if (
+    !message.includes("assignment") ||
+    !value ||
+    loopCall?.node.text.includes(`len(${subscript.container.text})`)
+  ) {
     return undefined;
   }
-  const isAppend = length === 0 || (position === length && subscript.index.text.startsWith("len("));
+  const isAppend = length === 0 || (position === length && subscript.index.kind !== "Number");
   return {
     cause: "assignment-past-end",
     text: `${summary} Assigning can only replace an item that exists. To add a new one, use ‹append()›.`,
@@ -170,14 +174,28 @@ function diagnoseIndexOutOfRange(failure: IndexFailure): Diagnosis {
       text: `${summary} Put something in it first, or check ${quoteCode(`if ${subscript.container.text}:`)} before this line.`,
     };
   }
+  const split = asCall(findOrigin(failure, subscript.container));
+  if (split?.name === "split" && split.receiver) {
+    const text = getValue(failure, split.receiver)?.text;
+    const separator = length === 1 ? /[,;:|]| (?=\S)/.exec(text?.trim() ?? "")?.[0] : undefined;
+    return {
+      cause: "too-few-split-parts",
+      text: `${summary} ‹split()› on line ${split.node.line} found fewer parts than you expect${text === undefined ? "" : ` in ${quoteCode(`'${text.trim()}'`)}`}. Check what separates them.`,
+      edits: separator ? [replaceRange(split.argumentList, `("${separator}")`)] : undefined,
+    };
+  }
   if (call?.name === "len") {
+    const isCountingDownToOne =
+      findAncestor(failure.node, "WhileStatement")?.children[1]?.text ===
+      `${subscript.index.text} > 0`;
     return {
       cause: "length-as-index",
       text: `${summary} The last position is always one less than the length.`,
       edits: [
         subtractOne(
-          origin.parent?.kind === "AssignStatement" &&
-            !/last|ind|idx|end|high|right|^[ij]$/.test(subscript.index.text)
+          isCountingDownToOne ||
+            (origin.parent?.kind === "AssignStatement" &&
+              !/last|ind|idx|end|high|right|^[ij]$/.test(subscript.index.text))
             ? subscript.index
             : origin,
         ),

@@ -126,7 +126,12 @@ function diagnoseKeySpelling(failure: KeyFailure): Diagnosis | undefined {
       edits: [replaceRange(keyNode, missing)],
     };
   }
-  const candidate = missing === "" ? undefined : findSimilarWord(missing, texts);
+  const longerKeys = texts.filter((text) => text.split("_").includes(missing));
+  const candidate =
+    missing === ""
+      ? undefined
+      : (findSimilarWord(missing, texts) ??
+        (isLiteral && longerKeys.length === 1 ? longerKeys[0] : undefined));
   if (!candidate) {
     return undefined;
   }

@@ -65,6 +65,10 @@ export function diagnoseListMethodOnOtherType(failure: AttributeFailure): Diagno
     return undefined;
   }
   const isStatement = call.node.parent === statement && statement.kind === "ExpressionStatement";
+  if (name === "sort" && /^(dict|set)$/.test(ownerType)) {
+    const text = `${subject}, which can't be sorted in place. ${quoteCode(`sorted(${owner.text})`)} gives a new, sorted list.`;
+    return { cause: "sort-on-unordered", text };
+  }
   if (ownerType === "tuple") {
     const text = `${subject}, and a tuple can't be changed, so it has no ‹${name}›. Make it a list, with square brackets.`;
     return {

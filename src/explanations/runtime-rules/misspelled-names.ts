@@ -1,5 +1,10 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findReads, getAllBindings, getBindings } from "@/explanations/source/bindings";
+import {
+  findReads,
+  getAllBindings,
+  getBindings,
+  getDefinitionName,
+} from "@/explanations/source/bindings";
 import { replaceRange } from "@/explanations/source/source-file";
 import {
   asAttribute,
@@ -39,13 +44,17 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
       : ["True", "False", "None"];
   const temporaries = getAllBindings(node.source).filter(
     ({ kind, value, node: { parent } }) =>
-      kind === "loop" &&
+      (kind === "loop" || kind === "alias") &&
       !(value && containsRange(value, node)) &&
       parent &&
       getAncestors(node).includes(parent),
   );
   const loopVariable = temporaries.find(
-    ({ value }) => value && findSimilarWord(name, [value.text]) && value.text.length > name.length,
+    ({ kind, value }) =>
+      kind === "loop" &&
+      value &&
+      findSimilarWord(name, [value.text]) &&
+      value.text.length > name.length,
   );
   const candidate =
     loopVariable?.node.text ??
@@ -69,6 +78,7 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   const isDefinitionWrong =
     binding &&
     uses.length > 1 &&
+    candidate.length < name.length &&
     !getBindings(node.source, name).some(({ kind }) => kind === "loop") &&
     binding.kind !== "import" &&
     findReads(binding.scope, candidate).length === 0 &&
@@ -128,6 +138,8 @@ function diagnoseRenamedVariable({
   );
   const justComputed = unread.filter(
     (binding) =>
+      unread.length === 1 &&
+      !binding.statement.text.includes("input(") &&
       /^(Binary|Call)Expression$/.test(binding.value?.kind ?? "") &&
       getSibling(binding.statement, 1) === statement &&
       /^[a-z_]+$/.test(node.text) &&
@@ -145,7 +157,7 @@ function diagnoseRenamedVariable({
   };
 }
 
-function diagnoseUndefinedName({ node }: RuntimeFailure): Diagnosis | undefined {
+function diagnoseUndefinedName({ node, facts }: RuntimeFailure): Diagnosis | undefined {
   if (node.kind !== "VariableName") {
     return undefined;
   }
@@ -153,6 +165,19 @@ function diagnoseUndefinedName({ node }: RuntimeFailure): Diagnosis | undefined 
     const owner = getBindings(node.source, node.text).find(
       ({ scope }) => scope.kind === "ClassDefinition",
     );
+    const [target, ...rest] = findCallOf(node)?.positional ?? [];
+    if (
+      owner &&
+      target &&
+      node.parent &&
+      facts.variables.some(
+        ({ code, type }) => code === target.text && type === getDefinitionName(owner.scope),
+      )
+    ) {
+      const replacement = `${target.text}.${node.text}(${rest.map(({ text }) => text).join(", ")})`;
+      const text = `‹${node.text}› is a method, so it goes after its object and a dot: ‹${replacement}›.`;
+      return { cause: "method-as-function", text, edits: [replaceRange(node.parent, replacement)] };
+    }
     return owner
       ? {
           cause: "method-without-object",

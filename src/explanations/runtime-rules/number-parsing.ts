@@ -115,6 +115,27 @@ export function diagnoseNeedlessConversion(failure: RuntimeFailure): Diagnosis |
     findAncestor(node, "FunctionDefinition", "Script") ?? node,
     target.text,
   ).filter((use) => findBinding(use)?.statement === statement);
+  const sentinelUses = uses.filter(({ parent }) =>
+    /^\w+ *[=!]= *["'][^"']*["']$/.test(parent?.text ?? ""),
+  );
+  const numericUses = uses.filter((use) => !sentinelUses.includes(use));
+  if (
+    sentinelUses.length > 0 &&
+    numericUses.length > 0 &&
+    !/name$/i.test(target.text) &&
+    numericUses.every(
+      ({ parent }) => !/["']/.test(parent?.kind === "BinaryExpression" ? parent.text : ""),
+    )
+  ) {
+    return {
+      cause: "conversion-before-word-check",
+      text: `‹${call?.name}()› converts the answer before line ${sentinelUses[0]?.line} can check it for a word. Keep it as text for that check, and convert it afterwards.`,
+      edits: [
+        replaceRange(node, argument.text),
+        ...numericUses.flatMap((use) => wrapInCall(use, call?.name ?? "int")),
+      ],
+    };
+  }
   const isUsedAsText = uses.some(
     ({ parent }) =>
       parent?.kind === "MemberExpression" ||

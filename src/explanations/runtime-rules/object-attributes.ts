@@ -88,7 +88,7 @@ function diagnoseLocalInConstructor(
     };
   }
   const isStored = constructor && new RegExp(String.raw`= ${name}\b`).test(constructor.text);
-  return bindings.length > 0 &&
+  return bindings.some(({ kind }) => kind === "parameter") &&
     firstStatement &&
     !isStored &&
     !/__init__\(.*\b\w+/.test(
@@ -192,6 +192,7 @@ function diagnoseUnknownAttribute(failure: AttributeFailure, definition: CodeNod
     )?.property;
     const isDefinitionWrong =
       definedAt &&
+      candidate.length < name.length &&
       definition.source.content.split(`.${candidate}`).length === 2 &&
       !call &&
       definition.source.content.split(`.${name}`).length > 2;

@@ -16,8 +16,13 @@ import { describeValue, getType, getValue, isNumberType } from "./runtime-failur
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { findTextOperands, isNumericText } from "./number-conversion";
 import { diagnoseTextAsNumber, diagnoseTextItems } from "./text-to-number";
-import { getOperandTypes, findOutermost, diagnoseConcatenation } from "./concatenation";
-import { convertToInteger } from "./container-types";
+import {
+  diagnoseConcatenation,
+  diagnoseEarlyConversion,
+  findOutermost,
+  getOperandTypes,
+} from "./concatenation";
+import { convertToInteger } from "./index-types";
 import { getTerms } from "./text-conversion";
 
 function diagnoseSumOfText(failure: RuntimeFailure): Diagnosis | undefined {
@@ -252,6 +257,7 @@ function diagnoseOperandMismatch(failure: RuntimeFailure): Diagnosis | undefined
 
 export const OPERAND_RULES: RuntimeRule[] = [
   diagnoseCaretPower,
+  diagnoseEarlyConversion,
   diagnoseConcatenation,
   diagnoseSumOfText,
   diagnosePercentFormat,

@@ -43,7 +43,7 @@ export function diagnoseLocalUsedOutside(failure: RuntimeFailure): Diagnosis | u
     .filter(
       (candidate) =>
         candidate.name === functionName &&
-        candidate.node.from < node.from &&
+        candidate.node.to < node.from &&
         getScope(candidate.node) === getScope(node),
     )
     .at(-1);
@@ -56,6 +56,12 @@ export function diagnoseLocalUsedOutside(failure: RuntimeFailure): Diagnosis | u
     )
   ) {
     return undefined;
+  }
+  if (binding.kind === "parameter" && getScope(failure.callSites[0]?.node ?? node) !== definition) {
+    return {
+      cause: "parameter-used-outside",
+      text: `‹${name}› is a parameter of ‹${functionName}›, so it only exists inside that function. Out here, use a real value, or create a variable called ‹${name}› first.`,
+    };
   }
   const returns = findReturns(definition);
   const returnsName =
@@ -125,6 +131,7 @@ export function diagnoseMissingScopeDeclaration(failure: RuntimeFailure): Diagno
   }
   const keyword = outer.scope.kind === "Script" ? "global" : "nonlocal";
   const sharedNames = getAllBindings(node.source)
+    .filter((binding) => binding.scope === scope)
     .filter((binding) => {
       const isFirst =
         getBindings(node.source, binding.node.text).find((other) => other.scope === scope) ===
@@ -181,5 +188,24 @@ export function diagnoseMissingSelfPrefix({ node, facts }: RuntimeFailure): Diag
     text: `‹${node.text}› belongs to the object, so inside a method it is written ‹self.${node.text}›.`,
     location: node,
     edits: [...uses, ...siblingUses].map((use) => insertAt(node.source, use.from, "self.")),
+  };
+}
+
+export function diagnoseClassVariable({ node }: RuntimeFailure): Diagnosis | undefined {
+  const method = getScope(node);
+  const owner = getScope(method);
+  const binding = getBindings(node.source, node.text).find(
+    ({ kind, scope }) => kind === "assignment" && scope === owner,
+  );
+  if (!binding || method === owner || owner.kind !== "ClassDefinition") {
+    return undefined;
+  }
+  const className = getDefinitionName(owner);
+  return {
+    cause: "missing-class-prefix",
+    text: `‹${node.text}› on line ${binding.node.line} belongs to the class, so inside a method it is written ‹${className}.${node.text}›.`,
+    edits: findOccurrences(method, node.text).map((use) =>
+      insertAt(node.source, use.from, `${className}.`),
+    ),
   };
 }

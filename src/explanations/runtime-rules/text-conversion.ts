@@ -2,6 +2,7 @@ import type { TextEdit } from "@/explanations/source/source-file";
 import {
   asOperation,
   getNodes,
+  getSibling,
   getStringContent,
   wrapNodes,
 } from "@/explanations/source/syntax-tree";
@@ -10,16 +11,23 @@ import { getType, isNumberType } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
 import { isNumericText } from "./number-conversion";
 
+/** The operands of a chain of `+` and `-`, which Python evaluates from left to right. */
 export function getTerms(node: CodeNode): CodeNode[] {
   const operation = asOperation(node);
-  return operation?.operator === "+"
+  return operation && /^[-+]$/.test(operation.operator)
     ? [...getTerms(operation.left), ...getTerms(operation.right)]
     : [node];
 }
 
+function isSubtracted(term: CodeNode | undefined): boolean {
+  return term !== undefined && getSibling(term, -1)?.text === "-";
+}
+
 /** Wraps each run of numbers in one `str()`, so that `"Sum " + a + b` still adds them. */
 export function convertTermsToText(failure: RuntimeFailure, terms: CodeNode[]): TextEdit[] {
-  const types = terms.map((term) => getType(failure, term));
+  const types = terms.map((term, index) =>
+    isSubtracted(term) || isSubtracted(terms[index + 1]) ? "int" : getType(failure, term),
+  );
   return terms.flatMap((term, index) => {
     const continuesRun = isNumberType(types[index]) && isNumberType(types[index - 1]);
     if (types[index] === "str" || continuesRun) {
@@ -39,8 +47,8 @@ export function convertOtherJoins(failure: RuntimeFailure, chain: CodeNode): Tex
   return getNodes(chain.source).flatMap((node) => {
     const isChain =
       node.from > chain.to &&
-      asOperation(node)?.operator === "+" &&
-      asOperation(node.parent)?.operator !== "+";
+      /^[-+]$/.test(asOperation(node)?.operator ?? "") &&
+      !/^[-+]$/.test(asOperation(node.parent)?.operator ?? "");
     const terms = isChain ? getTerms(node) : [];
     const hasWords = terms.some(
       (term) => term.kind === "String" && !isNumericText(getStringContent(term)),

@@ -38,7 +38,7 @@ export function diagnoseTextAsNumber(
   }
   const wordOperand = operands.find((operand) => {
     const text = getValue(failure, operand)?.text ?? getStringContent(findOrigin(failure, operand));
-    return text !== undefined && !isNumericText(text);
+    return operand.kind === "FormatString" || (text !== undefined && !isNumericText(text));
   });
   if (wordOperand) {
     return {

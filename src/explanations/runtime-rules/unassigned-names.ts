@@ -28,10 +28,11 @@ import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
-  getScopeBindings,
+  diagnoseClassVariable,
   diagnoseLocalUsedOutside,
   diagnoseMissingScopeDeclaration,
   diagnoseMissingSelfPrefix,
+  getScopeBindings,
 } from "./scopes";
 import {
   getEnclosingLoops,
@@ -188,6 +189,7 @@ function diagnoseSkippedAssignment(failure: RuntimeFailure): Diagnosis | undefin
 }
 
 export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
+  diagnoseClassVariable,
   diagnoseMissingSelfPrefix,
   diagnoseComparisonAsAssignment,
   diagnoseMisspelledFirstAssignment,
@@ -198,6 +200,7 @@ export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
 ];
 
 export const UNBOUND_LOCAL_RULES: RuntimeRule[] = [
+  diagnoseClassVariable,
   diagnoseMissingSelfPrefix,
   diagnoseMissingScopeDeclaration,
   diagnoseMisspelledFirstAssignment,

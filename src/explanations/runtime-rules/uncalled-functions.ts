@@ -19,7 +19,8 @@ import { getInputs } from "./none-values";
 import { describeLine, findOrigin, getType } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
 
-const FUNCTION_TYPE = /^(function|method|builtin_function_or_method|method_descriptor)$/;
+const FUNCTION_TYPE =
+  /^(function|method|builtin_function_or_method|(?:class)?method_descriptor|classmethod|staticmethod)$/;
 const TAKES_NO_ARGUMENTS =
   /^(input|lower|upper|title|capitalize|[lr]?strip|split|keys|values|items|read|readlines?|copy|pop|random|now|today|time|isdigit|splitlines|perf_counter|popleft|json|fetchall|fetchone)$/;
 

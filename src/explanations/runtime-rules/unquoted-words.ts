@@ -1,6 +1,7 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { getBindings } from "@/explanations/source/bindings";
+import { findReads, getBindings, getScope } from "@/explanations/source/bindings";
 import {
+  asAttribute,
   asCall,
   asOperation,
   asSubscript,
@@ -68,11 +69,23 @@ export function diagnoseUnquotedWord(failure: RuntimeFailure): Diagnosis | undef
     );
   const isWordLike =
     /^(?:[A-Z][a-z]+|hello|hi|yes|no|red|green|blue|yellow|black|white|[rwa])$/.test(node.text);
+  const target =
+    node.parent?.kind === "AssignStatement" ? node.parent.children[0]?.text : undefined;
+  const isUsedAsText =
+    target !== undefined &&
+    findReads(getScope(node), target).some(
+      ({ parent }) =>
+        /\.(upper|lower|title|capitalize|strip|split|replace)$/.test(parent?.text ?? "") ||
+        (parent?.kind === "BinaryExpression" && /["'] *(\+|==)|(\+|==) *["']/.test(parent.text)),
+    );
+  if (node.parent && /^(txt|csv|json)$/.test(asAttribute(node.parent)?.property.text ?? "")) {
+    return quoteWords([node.parent], true);
+  }
   const words = findUnquotedWords(failure);
   const isWordList =
     node.parent?.kind === "ArrayExpression" && (words.length > 1 || /["']/.test(node.parent.text));
   return quoteWords(
     words,
-    isComparedWithText === true || isWordList || (isWholeValue && isWordLike),
+    isComparedWithText === true || isUsedAsText || isWordList || (isWholeValue && isWordLike),
   );
 }

@@ -37,6 +37,30 @@ export interface Parameter {
 }
 
 const bindingsBySource = new WeakMap<SourceFile, Binding[]>();
+const bindingIndexBySource = new WeakMap<SourceFile, Map<string, Binding[]>>();
+const variableIndexBySource = new WeakMap<SourceFile, Map<string, CodeNode[]>>();
+
+function groupByName<Item>(items: Item[], getName: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getName(item)) ?? [];
+    group.push(item);
+    groups.set(getName(item), group);
+  }
+  return groups;
+}
+
+function getVariableNodes(source: SourceFile, name: string): CodeNode[] {
+  let nodesByName = variableIndexBySource.get(source);
+  if (!nodesByName) {
+    nodesByName = groupByName(
+      getNodes(source).filter(({ kind }) => kind === "VariableName"),
+      ({ text }) => text,
+    );
+    variableIndexBySource.set(source, nodesByName);
+  }
+  return nodesByName.get(name) ?? [];
+}
 
 export function getScope(node: CodeNode): CodeNode {
   const ancestors = getAncestors(node);
@@ -103,7 +127,12 @@ export function getAllBindings(source: SourceFile): Binding[] {
 }
 
 export function getBindings(source: SourceFile, name: string): Binding[] {
-  return getAllBindings(source).filter((binding) => binding.node.text === name);
+  let bindingsByName = bindingIndexBySource.get(source);
+  if (!bindingsByName) {
+    bindingsByName = groupByName(getAllBindings(source), (binding) => binding.node.text);
+    bindingIndexBySource.set(source, bindingsByName);
+  }
+  return bindingsByName.get(name) ?? [];
 }
 
 /** The binding that most likely gave the variable at `use` its value: the nearest one above it. */
@@ -134,10 +163,8 @@ export function findBinding(use: CodeNode): Binding | undefined {
 
 /** Every occurrence of the variable `name` inside `scope`, without keyword argument names. */
 export function findOccurrences(scope: CodeNode, name: string): CodeNode[] {
-  return getNodes(scope.source).filter(
+  return getVariableNodes(scope.source, name).filter(
     (node) =>
-      node.kind === "VariableName" &&
-      node.text === name &&
       scope.from <= node.from &&
       node.to <= scope.to &&
       !(node.parent?.kind === "ArgList" && getSibling(node, 1)?.kind === "AssignOp"),

@@ -155,6 +155,12 @@ export const ASSIGNMENT_RULES: SyntaxRule[] = [
     text: "Inside a dictionary, a colon ‹:› joins each key to its value, not ‹=›.",
   }),
   createRewriteRule({
+    cause: "walrus-assignment",
+    pattern: buildPattern`^(${NAME})\s*:=`,
+    replacement: "$1 =",
+    text: "To store a value in a variable, use a plain ‹=›, not ‹:=›.",
+  }),
+  createRewriteRule({
     cause: "assignment-in-return",
     pattern: buildPattern`^return\s*(?:${NAME}\s*(?==.*(?:[-+*/]|\(.*\w.*\))))?=(?!=)\s*`,
     replacement: "return ",

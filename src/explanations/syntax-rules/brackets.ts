@@ -103,7 +103,9 @@ function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
     location: first,
   };
   const operatorIndex = (
-    opener === "[" ? /(?<=\w\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])/ : /(?<=^with .*) as /
+    opener === "["
+      ? /(?<=\w\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])|(?<=\w\[-?\d+)(?= [-+*/] \D)/
+      : /(?<=^with .*) as /
   ).exec(first.code)?.index;
   const innerEnds =
     opener === "(" && !first.code.startsWith("def ") ? findInnerEnds(first.code, isHeader) : [];
@@ -176,6 +178,9 @@ function insertCallOpener(failure: SyntaxFailure): string {
     "float",
     "round",
     "sum",
+    "sorted",
+    "max",
+    "min",
     "append",
     ...ownNames,
   ];

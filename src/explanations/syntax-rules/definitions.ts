@@ -3,6 +3,7 @@ import { replaceRange } from "@/explanations/source/source-file";
 import { quoteCode } from "@/explanations/wording";
 import { NAME, buildPattern, createRewriteRule, rewriteCode } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+import { getBlock } from "./blocks";
 
 function diagnoseSpaceInFunctionName(failure: SyntaxFailure): Diagnosis | undefined {
   const name = buildPattern`^(?:def|class) (${NAME}(?:[ -]${NAME})+)\s*[(:]`.exec(
@@ -90,7 +91,20 @@ function diagnoseArgumentOrder(failure: SyntaxFailure): Diagnosis[] {
     : [diagnosis];
 }
 
+function diagnoseDefForClass(failure: SyntaxFailure): Diagnosis | undefined {
+  const { statement } = failure;
+  const name = /^def ([A-Z]\w*):$/.exec(statement.code)?.[1];
+  return name && getBlock(failure, statement).some(({ code }) => /^def \w+\(self/.test(code))
+    ? {
+        cause: "def-instead-of-class",
+        text: `‹${name}› has methods, so it is a class. Start it with ‹class›, not ‹def›.`,
+        edits: [replaceRange(statement, `class ${name}:`)],
+      }
+    : undefined;
+}
+
 export const DEFINITION_RULES: SyntaxRule[] = [
+  diagnoseDefForClass,
   createRewriteRule({
     cause: "def-without-brackets",
     pattern: buildPattern`^def (${NAME})\s*:?$`,

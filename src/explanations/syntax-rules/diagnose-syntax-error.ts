@@ -35,6 +35,8 @@ const MAX_COMPILATIONS = 80;
 const MIN_COMPILATIONS = 8;
 const MAX_COMPILED_CHARACTERS = 1_000_000;
 const MAX_EXTRA_CAUSES_SHOWN = 2;
+/** Some patterns take quadratic time in the length of the statement. */
+const MAX_STATEMENT_LENGTH = 4000;
 
 interface Search {
   checkSyntax: PythonRunner["checkSyntax"];
@@ -68,7 +70,10 @@ async function findRepair(
   maxSameLineSteps: number,
 ): Promise<Repair> {
   const failure = createSyntaxFailure(source, problem);
-  const proposals = failure ? RULES.flatMap((rule) => rule(failure) ?? []) : [];
+  const proposals =
+    failure && failure.statement.code.length <= MAX_STATEMENT_LENGTH
+      ? RULES.flatMap((rule) => rule(failure) ?? [])
+      : [];
   const certainDiagnosis = proposals.find((diagnosis) => !diagnosis.edits);
   const candidates = certainDiagnosis
     ? proposals.slice(0, proposals.indexOf(certainDiagnosis))

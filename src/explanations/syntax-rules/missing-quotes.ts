@@ -58,7 +58,7 @@ function findStringEnds(failure: SyntaxFailure, before: string, content: string)
   const colon = /^\s*(?:if|elif|while|for|with|case)\b/.test(before) ? ":" : "";
   const comma = failure.errorLine.isContinuation ? ",?" : "";
   const lineEnd = new RegExp(
-    String.raw`${closers}(?:\.\w+\(\))*${colon}${comma}(?:\s{2,}#.*)?$`,
+    String.raw`${closers}(?:\.\w+\(\))*(?: as \w+)?${colon}${comma}(?:\s{2,}#.*)?$`,
   ).exec(content);
   const beforeVariable = [
     ...content.matchAll(/(?:,| ?\+| and| or) ?([A-Za-z_]\w*)(?=\s*(?:[,+)([.*/<>-]|[=!]=)|$)/g),
@@ -111,7 +111,7 @@ export function diagnoseMissingQuote(failure: SyntaxFailure): Diagnosis[] {
   const starts = [
     ...before
       .slice(searchFrom)
-      .matchAll(/\w\((?:f(?=[A-Z{]))?|(?:[=+]|return) ?|[[{]|[,:] ?|^\s+/g),
+      .matchAll(/\w\((?:f(?=[A-Z{]))?|(?:[=+]|return|(?<=^\s*for \w+ )in) ?|[[{]|[,:] ?|^\s+/g),
   ]
     .map((match) => ({
       offset: searchFrom + match.index + match[0].length,

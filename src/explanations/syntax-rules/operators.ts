@@ -84,7 +84,7 @@ function diagnoseImplicitMultiplication(failure: SyntaxFailure): Diagnosis | und
         return isNameBound(failure, right) || /^\d/.test(right) ? `${left} * ${right}` : token;
       },
     );
-  if (code === statement.code || /^print\(\d+ /.test(statement.code)) {
+  if (code === statement.code || /\w\((?:[^()]*, ?)?\d+ /.test(statement.code)) {
     return undefined;
   }
   return {
@@ -141,7 +141,7 @@ export const OPERATOR_RULES: SyntaxRule[] = [
   }),
   createRewriteRule({
     cause: "split-operator",
-    pattern: /([-+*/<>=!]) +=(?!=)/g,
+    pattern: /([-+*/<>!]|(?<=\b(?:if|elif|while)\b.*)=) +=(?!=)/g,
     replacement: "$1=",
     text: (_, symbol) => `‹${symbol}=› is one operator, so it can't have a space in the middle.`,
   }),
@@ -151,6 +151,12 @@ export const OPERATOR_RULES: SyntaxRule[] = [
     replacement: (_, words) => COMPARISON_BY_WORDS[words] ?? words,
     text: (_, words) =>
       `Python compares with symbols. Write ‹${COMPARISON_BY_WORDS[words]}› instead of ‹${words}›.`,
+  }),
+  createRewriteRule({
+    cause: "between-comparison",
+    pattern: buildPattern`(${TARGET}) (?:is )?between (\S+) and ([^\s:]+)`,
+    replacement: "$2 <= $1 <= $3",
+    text: (_, name, low, high) => `Python has no ‹between›. Write ‹${low} <= ${name} <= ${high}›.`,
   }),
   createRewriteRule({
     cause: "not-equals",

@@ -171,6 +171,18 @@ export const OTHER_LANGUAGE_RULES: SyntaxRule[] = [
     text: "A loop over items is written ‹for item in items:›, with just the words ‹for› and ‹in› and no brackets around them.",
   }),
   createRewriteRule({
+    cause: "typed-loop-variable",
+    pattern: /^for (?:int|str|float|var|let) (?=\w+ in )/,
+    replacement: "for ",
+    text: "A loop's variable needs no type in front of it. Its name is enough.",
+  }),
+  createRewriteRule({
+    cause: "default-case",
+    pattern: /^default:/,
+    replacement: "case _:",
+    text: "In a ‹match›, the case for everything else is written ‹case _:›.",
+  }),
+  createRewriteRule({
     cause: "new-keyword",
     pattern: /\bnew\s+(?=[A-Z]\w*\()/g,
     replacement: "",

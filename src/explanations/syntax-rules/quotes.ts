@@ -3,7 +3,7 @@ import { replaceRange } from "@/explanations/source/source-file";
 import { quoteCode } from "@/explanations/wording";
 import { isNameBound } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
-import { RawLine, getRawLine, diagnoseMissingQuote } from "./missing-quotes";
+import { type RawLine, getRawLine, diagnoseMissingQuote } from "./missing-quotes";
 
 function isUnterminated({ message }: SyntaxFailure): boolean {
   return /^unterminated (f-)?string/.test(message);
@@ -40,7 +40,7 @@ function diagnoseTrailingBackslash(failure: SyntaxFailure): Diagnosis[] {
 function diagnoseMismatchedQuotes(failure: SyntaxFailure): Diagnosis[] {
   const line = getRawLine(failure);
   const rewrite = line.text.replace(
-    /(["'])(?:(?!\1).)*\1(?![A-Za-z\d])|(["'])((?:(?!\2).)*?)(?!\2)["'](?=\s*(?:[)\]},:+.]|$))/g,
+    /(["'])(?:(?!\1).)*\1(?![A-Za-z\d])|(["'])((?:(?!\2).)*?)(?!\2)["'](?=\s*(?:[)\]},:+.*]|[=!]=|$)| (?:in|if|else|and|or) )/g,
     (token: string, _, quote?: string, content?: string) =>
       quote ? `${quote}${content}${quote}` : token,
   );

@@ -231,6 +231,18 @@ export const SEPARATOR_RULES: SyntaxRule[] = [
     text: "A dot has to be followed by a name, as in ‹word.upper()›. This one isn't, so remove it.",
   }),
   createRewriteRule({
+    cause: "from-without-import",
+    pattern: /^(from [\w.]+) (?!import\b)/,
+    replacement: "$1 import ",
+    text: "After ‹from› and the module's name comes the word ‹import›.",
+  }),
+  createRewriteRule({
+    cause: "f-after-string",
+    pattern: /("[^"]*"|'[^']*')f\b/g,
+    replacement: "f$1",
+    text: "The ‹f› of an f-string goes before the opening quote.",
+  }),
+  createRewriteRule({
     cause: "import-with-quotes",
     pattern: /^import\s*\(?["']?([^"'()]+?)["']?\)?$/,
     replacement: "import $1",

@@ -11,7 +11,11 @@ export function diagnoseUnquotedText(failure: SyntaxFailure): Diagnosis | undefi
   const match =
     /^(.*?\b(?:print|input)\()([^"()]+(?:\([^"()]*\)[^"()]*)?)\)/.exec(rawCode) ??
     /^(\w+ = |return )([^"()]+)$/.exec(rawCode);
-  const [, before = "", text = ""] = match ?? [];
+  const [, before = "", content = ""] = match ?? [];
+  const lastArgument = /(?:, ?| \+ )(\w+)$/.exec(content);
+  const endsWithVariable =
+    lastArgument && before.endsWith("(") && isNameBound(failure, lastArgument[1] ?? "");
+  const text = endsWithVariable ? content.slice(0, lastArgument.index) : content;
   const words = [...text.matchAll(buildPattern`${NAME}`)].map(([word]) => word);
   const [firstWord] = words;
   const unboundCount = words.filter((word) => !isNameBound(failure, word)).length;
