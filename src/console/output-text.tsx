@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
 import { CodeText } from "@/components/ui/code-text";
-import { colors } from "@/styles/tokens";
+import { colors, fonts } from "@/styles/tokens";
 import type { ConsoleLine, ConsoleStream, OutputSpan } from "./output/console-line";
 
 const STREAM_COLORS: Record<ConsoleStream, string> = {
@@ -16,7 +16,8 @@ function getSpanStyle({ stream, style }: OutputSpan): TextStyle {
   return {
     color: style?.color ?? defaultColor,
     backgroundColor: style?.backgroundColor ?? undefined,
-    fontWeight: style?.isBold ? "bold" : undefined,
+    // Given `fontWeight`, Android replaces a loaded font with the proportional system font.
+    fontFamily: style?.isBold ? fonts.codeBold : fonts.code,
     textDecorationLine: style?.isUnderlined ? "underline" : undefined,
   };
 }

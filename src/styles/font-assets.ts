@@ -2,7 +2,8 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_400Regular_Italic } from "@expo-google-fonts/inter/400Regular_Italic";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
+import codeBoldFont from "@generated/code-bold.ttf";
+import codeRegularFont from "@generated/code-regular.ttf";
 import { fonts } from "./tokens";
 
 export const fontAssets = {
@@ -10,5 +11,6 @@ export const fontAssets = {
   [fonts.italic]: Inter_400Regular_Italic,
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
-  [fonts.code]: JetBrainsMono_400Regular,
+  [fonts.code]: codeRegularFont,
+  [fonts.codeBold]: codeBoldFont,
 };

@@ -72,6 +72,7 @@ export const fonts = {
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
   code: "JetBrainsMono_400Regular",
+  codeBold: "JetBrainsMono_700Bold",
 } as const;
 
 export const fontSizes = {
