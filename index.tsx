@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
-import { createProductionServices } from "@/production-services";
+// Imported first, because it configures Unistyles before any module creates a style sheet.
 import { Root } from "@/root";
+import { createProductionServices } from "@/production-services";
 
 const services = createProductionServices();
 

@@ -1,4 +1,4 @@
-import { useAssets } from "expo-asset";
+import { type Asset, useAssets } from "expo-asset";
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -25,6 +25,11 @@ const PROPS_BY_MODE: Record<WebViewHostProps["mode"], WebViewProps> = {
   },
 };
 
+/** Android can clear the cache that holds the copy while the app runs. The next load copies again. */
+function forgetLocalCopy(asset: Asset): void {
+  asset.downloaded = false;
+}
+
 export function NativeWebViewHost({
   ref,
   page,
@@ -36,7 +41,7 @@ export function NativeWebViewHost({
   const webViewRef = useRef<WebView>(null);
   // Resolved at every mount, because the app's directory changes when the app is updated.
   const [assets, assetError] = useAssets(page);
-  const pageUri = assets?.[0]?.localUri;
+  const asset = assets?.[0];
   const reportLoadError = useEffectEvent(onLoadError);
   const isHidden = mode === "hidden";
 
@@ -57,11 +62,11 @@ export function NativeWebViewHost({
 
   return (
     <View aria-hidden={isHidden} style={styles[mode]}>
-      {pageUri && (
+      {asset?.localUri && (
         <WebView
           {...PROPS_BY_MODE[mode]}
           ref={webViewRef}
-          source={{ uri: pageUri }}
+          source={{ uri: asset.localUri }}
           allowFileAccess
           // A URL outside the whitelist would open in the system browser, so every URL passes it
           // and the callback refuses all but local files.
@@ -71,6 +76,7 @@ export function NativeWebViewHost({
           onError={(event) => {
             // Keeps the library from drawing its own error page.
             event.preventDefault();
+            forgetLocalCopy(asset);
             onLoadError();
           }}
           onContentProcessDidTerminate={() => onTerminate()}

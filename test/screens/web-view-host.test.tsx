@@ -118,6 +118,16 @@ test("a page that fails to load is reported", async () => {
   expect(onLoadError).toHaveBeenCalledTimes(1);
 });
 
+test("a page that fails to load is copied again by the next load", async () => {
+  const asset = { localUri: PAGE_URI, downloaded: true };
+  jest.spyOn(Asset, "loadAsync").mockResolvedValue([asset]);
+  await renderHost();
+
+  emitNativeEvent("onLoadingError");
+
+  expect(asset.downloaded).toBe(false);
+});
+
 test("an asset that cannot be copied is reported as a load error", async () => {
   jest.spyOn(Asset, "loadAsync").mockRejectedValue(new Error("disk full"));
 
