@@ -12,8 +12,13 @@ import { useBlockHeights } from "./use-block-heights";
 import { useOutputScroll } from "./use-output-scroll";
 import { useRunSession } from "./use-run-session";
 
-// Index 0 is the spacer, whose position never changes.
-const KEEP_POSITION = { minIndexForVisible: 1 };
+/**
+ * The native scroll view keeps its anchor, the first visible child from this index on, in the same
+ * position. While the view follows the end, the anchor is child 0, which never moves. Removing the
+ * prop instead would make iOS reuse an outdated anchor when it returns.
+ */
+const FIXED_ANCHOR = { minIndexForVisible: 0 };
+const VISIBLE_BLOCK_ANCHOR = { minIndexForVisible: 1 };
 
 interface ConsoleOutputProps extends ErrorActions {
   sessionId: string;
@@ -31,7 +36,9 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
     [lines, status],
   );
   const { heights, recordHeight } = useBlockHeights(blocks, fontSize);
-  const { scrollViewRef, scrollOffset, scrollTo, trackScroll, followEnd } = useOutputScroll();
+  const { scrollViewRef, scrollOffset, scrollTo, trackScroll, followEnd } = useOutputScroll(
+    session.files,
+  );
   const blockWindow = getBlockWindow(heights, scrollOffset, windowHeight);
   const visitedErrorIndexRef = useRef(-1);
 
@@ -54,13 +61,16 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
         contentContainerStyle={styles.content}
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={scrollOffset === "end" ? null : KEEP_POSITION}
+        maintainVisibleContentPosition={
+          scrollOffset === "end" ? FIXED_ANCHOR : VISIBLE_BLOCK_ANCHOR
+        }
         scrollEventThrottle={16}
         onScroll={trackScroll}
         onContentSizeChange={followEnd}
         onLayout={followEnd}
       >
-        <View collapsable={false}>
+        <View style={styles.fixedAnchor} />
+        <View>
           {droppedLineCount > 0 && <SystemLine text={getDroppedLinesText(droppedLineCount)} />}
           <View style={{ height: blockWindow.heightBefore }} />
         </View>
@@ -76,8 +86,10 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
             />
           </View>
         ))}
-        <View style={{ height: blockWindow.heightAfter }} />
-        <SessionFooter session={session} fontSize={fontSize} {...errorActions} />
+        {/* A spacer here would become the anchor after a jump, and it moves as blocks mount. */}
+        <View style={{ marginTop: blockWindow.heightAfter }}>
+          <SessionFooter session={session} fontSize={fontSize} {...errorActions} />
+        </View>
       </ScrollView>
       <JumpBar
         hasErrors={blocks.some((block) => block.kind === "error")}
@@ -91,4 +103,5 @@ export function ConsoleOutput({ sessionId, ...errorActions }: ConsoleOutputProps
 
 const styles = StyleSheet.create(({ spacing }) => ({
   content: { paddingHorizontal: spacing[16], paddingTop: spacing[4], paddingBottom: spacing[16] },
+  fixedAnchor: { position: "absolute", top: 0, bottom: 0, width: 0 },
 }));

@@ -62,6 +62,8 @@ export function PromptLine({
           ref={inputRef}
           aria-label="Program input"
           accessibilityHint={line.text}
+          // `focus()` has no effect before the view is in a window, as while its screen is pushed.
+          autoFocus={isAwaitingInput}
           disableFullscreenUI
           enterKeyHint="send"
           secureTextEntry={isSecret}

@@ -8,7 +8,7 @@ import { ActivityIndicator, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { LiveText } from "@/components/ui/live-text";
 import { useServices } from "@/services/services-context";
 import { colors, sizes, tints } from "@/styles/tokens";
 import type { RunSession, RunStatus } from "./run-session";
@@ -41,9 +41,9 @@ export function StatusLine({ status, result }: Pick<RunSession, "status" | "resu
   return (
     <View style={styles.line}>
       <StatusIcon status={status} />
-      <Text role="status" aria-live="polite" variant="meta" tone="muted" style={styles.text}>
+      <LiveText role="status" variant="meta" tone="muted" style={styles.text}>
         {getStatusText(status, result?.durationMs)}
-      </Text>
+      </LiveText>
       {status === "awaitingInput" && (
         <Button
           label="End input"

@@ -14,11 +14,16 @@ interface OutputScroll {
   followEnd: () => void;
 }
 
-/** Keeps the end of the output in view until the user scrolls up. */
-export function useOutputScroll(): OutputScroll {
+/** Keeps the end of the output in view until the user scrolls up, and again for a new `runKey`. */
+export function useOutputScroll(runKey: unknown): OutputScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const lastOffsetRef = useRef(0);
   const [scrollOffset, setScrollOffset] = useState<number | "end">("end");
+  const [followedRunKey, setFollowedRunKey] = useState(runKey);
+  if (runKey !== followedRunKey) {
+    setFollowedRunKey(runKey);
+    setScrollOffset("end");
+  }
 
   function followEnd(): void {
     if (scrollOffset === "end") {

@@ -9,7 +9,7 @@ import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
+import { LiveText } from "@/components/ui/live-text";
 import { themedInputProps, verbatimInputProps } from "@/components/ui/text-input-props";
 import { revertSmartPunctuation } from "@/console/smart-punctuation";
 import { codeFontStyle } from "@/styles/code-text-style";
@@ -83,9 +83,9 @@ export function FindBar({
             onSubmitEditing={() => runCommand("findNext")}
             style={[styles.input, codeFontStyle]}
           />
-          <Text aria-live="polite" variant="meta" tone="muted" style={styles.count}>
-            {matches !== null && describeMatches(matches)}
-          </Text>
+          <LiveText variant="meta" tone="muted" style={styles.count}>
+            {matches === null ? "" : describeMatches(matches)}
+          </LiveText>
         </View>
         <IconButton
           icon={ChevronUp}

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CodeView } from "@/code-view/code-view";
 import { IconButton } from "@/components/ui/icon-button";
+import { LiveText } from "@/components/ui/live-text";
 import { Text } from "@/components/ui/text";
 import {
   getPreferences,
@@ -73,9 +74,9 @@ function FontSizeStepper({ fontSize, onChange }: FontSizeStepperProps): ReactNod
         isDisabled={fontSize <= MIN_FONT_SIZE}
         onPress={() => onChange(fontSize - 1)}
       />
-      <Text variant="label" aria-live="polite" style={styles.stepperValue}>
-        {fontSize}
-      </Text>
+      <LiveText variant="label" style={styles.stepperValue}>
+        {String(fontSize)}
+      </LiveText>
       <IconButton
         icon={Plus}
         label="Increase font size"

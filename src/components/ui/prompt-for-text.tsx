@@ -1,9 +1,10 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
+import { TextInput } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { codeFontStyle } from "@/styles/code-text-style";
 import { colors, fonts, fontSizes, radii, sizes, spacing } from "@/styles/tokens";
 import { Button } from "./button";
+import { LiveText } from "./live-text";
 import { closeSheet, openSheet } from "./sheet-store";
 import { Text } from "./text";
 import { themedInputProps, verbatimInputProps } from "./text-input-props";
@@ -36,20 +37,6 @@ export function promptForText(prompt: TextPrompt): Promise<string | null> {
   });
 }
 
-// Plain objects, because Unistyles does not process third-party components.
-const INPUT_STYLE = {
-  minHeight: sizes.touchTarget,
-  paddingHorizontal: spacing[12],
-  borderRadius: radii.card,
-  borderWidth: 1,
-  outlineStyle: "solid",
-  outlineWidth: 0,
-  backgroundColor: colors.input,
-  color: colors.text,
-  fontFamily: fonts.regular,
-  fontSize: fontSizes.prose,
-} as const;
-
 interface TextFormProps {
   prompt: TextPrompt;
   onAccept: (text: string) => void;
@@ -73,11 +60,12 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
       <Text variant="meta" tone="muted" style={styles.label}>
         {prompt.label}
       </Text>
-      <BottomSheetTextInput
+      <TextInput
         {...themedInputProps}
         {...(prompt.isCode && verbatimInputProps)}
         aria-label={prompt.label}
         autoFocus
+        disableFullscreenUI
         selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"
@@ -85,11 +73,11 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}
-        style={[INPUT_STYLE, prompt.isCode && codeFontStyle, { borderColor }]}
+        style={[styles.input, prompt.isCode && codeFontStyle, { borderColor }]}
       />
-      <Text aria-live="polite" variant="meta" tone="error" style={styles.error}>
-        {errorMessage}
-      </Text>
+      <LiveText variant="meta" tone="error" style={styles.error}>
+        {errorMessage ?? ""}
+      </LiveText>
       <Button label={prompt.submitLabel} variant="primary" onPress={submit} />
     </>
   );
@@ -97,5 +85,17 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
 
 const styles = StyleSheet.create({
   label: { marginBottom: spacing[6] },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing[12],
+    borderRadius: radii.card,
+    borderWidth: 1,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    backgroundColor: colors.input,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: fontSizes.prose,
+  },
   error: { minHeight: 18, marginVertical: spacing[6] },
 });

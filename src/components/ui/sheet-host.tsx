@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Pressable, useWindowDimensions, View } from "react-native";
-import { KeyboardController } from "react-native-keyboard-controller";
+import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -13,6 +13,8 @@ import { closeSheet, removeSheet, type SheetRequest, sheetStore } from "./sheet-
 import { Text } from "./text";
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
+/** A drag starts only vertically. On Android any other drag would cancel a horizontal scroll. */
+const DRAG_START_OFFSETS: [number, number] = [-spacing[8], spacing[8]];
 const SCRIM_STYLE = { flex: 1, backgroundColor: "rgba(0, 0, 0, 0.55)" };
 
 /** Renders `children`, the app, below the sheet that `openSheet` requested. */
@@ -41,8 +43,13 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
   const animatedIndex = useSharedValue(-1);
   const scrimOpacityStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const sideMargin = Math.max((width - sizes.maxSheetWidth) / 2, insets.left, insets.right);
+  // The library's own avoidance waits for a show event, and Android sends none when the keyboard
+  // was open before the sheet.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomInset = Math.max(insets.bottom, sheet.hasTextField ? keyboardHeight : 0);
 
   // The sheet moves above the keyboard only for its own field; any other keyboard would cover it.
+  // On Android this dismisses only a `TextInput`'s keyboard, so the editor's callers blur it first.
   useEffect(() => {
     if (!sheet.hasTextField || !isOpen) {
       void KeyboardController.dismiss();
@@ -82,18 +89,21 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        activeOffsetY={DRAG_START_OFFSETS}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         backgroundComponent={SheetBackground}
         containerStyle={{ marginHorizontal: sideMargin }}
         enablePanDownToClose
         handleComponent={SheetHandle}
-        keyboardBlurBehavior="restore"
         onClose={() => removeSheet(sheetId)}
         topInset={insets.top + spacing[8]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing[16] }]}>
+          <View
+            testID="sheet-content"
+            style={[styles.content, { paddingBottom: bottomInset + spacing[16] }]}
+          >
             <View style={styles.titleRow}>
               <Text role="heading" variant="header" numberOfLines={3} style={styles.title}>
                 {sheet.title}

@@ -83,7 +83,8 @@ function ChallengeView({ challenge }: { challenge: ChallengeItem }): ReactNode {
           <IconButton icon={EllipsisVertical} label="More options" onPress={openOptions} />
         </TaskPanel>
         <View style={styles.fill}>
-          <View aria-hidden={hasOutput} style={styles.fill}>
+          {/* Otherwise `aria-hidden` would decide its flattening, and move the WebView to a new parent. */}
+          <View aria-hidden={hasOutput} collapsable={false} style={styles.fill}>
             <CodeEditor ref={editorRef} document={document} onRun={actions.runCode} />
           </View>
           {hasOutput && (

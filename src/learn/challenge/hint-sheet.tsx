@@ -8,6 +8,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
 import { closeSheet, openSheet } from "@/components/ui/sheet-store";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import type { Challenge } from "@/content/content-types";
 import { Tip } from "@/learn/prose/tip";
 import { fontSizes } from "@/styles/tokens";
@@ -40,9 +41,10 @@ export function openHintSheet(props: HintSheetProps): void {
 function HintList({ challenge, revealedCountStore }: HintSheetProps): ReactNode {
   const revealedCount = useStore(revealedCountStore);
   const hints = challenge.hintSpans;
+  useAnnouncement((hints[revealedCount - 1] ?? []).map((span) => span.text).join(""));
   return (
     <View style={styles.content}>
-      <View aria-live="polite" style={styles.content}>
+      <View style={styles.content}>
         {hints.slice(0, revealedCount).map((spans, index) => (
           <View key={index} style={styles.hint}>
             <Text variant="meta" tone="muted">

@@ -2,11 +2,11 @@ import { useFocusEffect } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useCallback } from "react";
 import { BackHandler, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { PromptScrollView } from "@/learn/prompt-scroll-view";
 import { spacing } from "@/styles/tokens";
 
 interface OutputPanelProps {
@@ -36,9 +36,9 @@ export function OutputPanel({ onClose, children }: OutputPanelProps): ReactNode 
         </Text>
         <Button label="Edit code" icon={Pencil} size="compact" onPress={onClose} />
       </View>
-      <KeyboardAwareScrollView bottomOffset={spacing[24]} keyboardShouldPersistTaps="handled">
+      <PromptScrollView>
         <View style={{ paddingBottom: bottom }}>{children}</View>
-      </KeyboardAwareScrollView>
+      </PromptScrollView>
     </View>
   );
 }

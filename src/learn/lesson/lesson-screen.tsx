@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Footer } from "@/components/ui/footer";
@@ -12,6 +11,7 @@ import { findCourseItem } from "@/learn/bundled-course";
 import type { LessonItem } from "@/learn/course";
 import { getNextAction } from "@/learn/course-navigation";
 import { recordActivity } from "@/learn/progress-store";
+import { PromptScrollView } from "@/learn/prompt-scroll-view";
 import { ProseBlockView } from "@/learn/prose/prose-block-view";
 import { useServices } from "@/services/services-context";
 import { spacing } from "@/styles/tokens";
@@ -40,11 +40,7 @@ function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
         title={lesson.category.title}
         subtitle={`Lesson ${lesson.number} of ${lesson.siblingCount}`}
       />
-      <KeyboardAwareScrollView
-        {...scrollProps}
-        bottomOffset={spacing[48]}
-        keyboardShouldPersistTaps="handled"
-      >
+      <PromptScrollView {...scrollProps}>
         <View style={styles.body}>
           <Text role="heading" variant="title">
             {lesson.title}
@@ -57,7 +53,7 @@ function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
             ),
           )}
         </View>
-      </KeyboardAwareScrollView>
+      </PromptScrollView>
       <Footer>
         <Button variant="primary" {...getNextAction(lesson)} />
       </Footer>

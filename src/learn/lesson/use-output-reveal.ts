@@ -1,16 +1,14 @@
-import { type ComponentProps, useRef } from "react";
+import { useRef } from "react";
 import { useWindowDimensions, type View } from "react-native";
-import type {
-  KeyboardAwareScrollView,
-  KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
+import type { PromptScrollViewProps } from "@/learn/prompt-scroll-view";
 
 /** Room for the screen's footer and a few lines of output. */
 const MIN_SPACE_BELOW = 240;
 
 interface OutputReveal {
-  scrollProps: Pick<ComponentProps<typeof KeyboardAwareScrollView>, "ref" | "onScroll">;
+  scrollProps: Pick<PromptScrollViewProps, "ref" | "onScroll">;
   /** Scrolls just enough for output that appears below `view` to start on screen. */
   revealSpaceBelow(view: View | null): void;
 }
