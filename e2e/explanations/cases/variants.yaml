@@ -734,3 +734,34 @@
   fixLine: 2
   fixedStdout: |
     1
+
+- cause: python2-except
+  source: |
+    try:
+        1 / 0
+    except ZeroDivisionError, error:
+        print(error)
+  fixLine: 3
+  fixedStdout: |
+    division by zero
+
+- cause: list-grows-in-loop
+  source: |
+    xs = [b""]
+    for x in xs:
+        xs.append(bytes(20_000_000))
+    print(len(xs))
+  fixLine: 2
+  fixedStdout: |
+    2
+
+- cause: misspelled-name
+  source: |
+    def f():
+        totl = 0
+        total += 1
+        return total
+    print(f())
+  fixLine: 2
+  fixedStdout: |
+    1

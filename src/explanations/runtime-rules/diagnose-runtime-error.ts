@@ -23,7 +23,7 @@ import { RECURSION_RULES } from "./recursion";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { UNASSIGNED_NAME_RULES, UNBOUND_LOCAL_RULES } from "./unassigned-names";
 import { UNIMPORTED_NAME_RULES } from "./unimported-names";
-import { diagnoseUncalledFunction, diagnoseUncalledType } from "./uncalled-functions";
+import { UNCALLED_FUNCTION_RULES } from "./uncalled-functions";
 import { VALUE_RULES } from "./values";
 import { ZERO_DIVISION_RULES } from "./zero-division";
 import { diagnoseAdjacentStrings } from "./adjacent-strings";
@@ -36,8 +36,7 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
     "TypeError",
     [
       diagnoseShadowedModule,
-      diagnoseUncalledFunction,
-      diagnoseUncalledType,
+      ...UNCALLED_FUNCTION_RULES,
       diagnoseNoneValue,
       ...LOOP_VARIABLE_RULES,
       ...CALLING_RULES,
@@ -51,7 +50,7 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
     "AttributeError",
     [
       diagnoseShadowedModule,
-      diagnoseUncalledFunction,
+      ...UNCALLED_FUNCTION_RULES,
       diagnoseNoneValue,
       ...LOOP_VARIABLE_RULES,
       diagnoseTextAsFile,

@@ -31,12 +31,15 @@ interface Loop {
 const PURE_CALL = /^(print|len|str|int|float|abs|round|sleep|lower|upper|strip)$/;
 
 function canLeave(loop: CodeNode): boolean {
-  return getDescendants(loop).some(
-    (node) =>
-      /^(ReturnStatement|RaiseStatement|YieldStatement)$/.test(node.kind) ||
-      /^(exit|quit)$/.test(asCall(node)?.name ?? "") ||
-      (node.kind === "BreakStatement" &&
-        findAncestor(node, "WhileStatement", "ForStatement") === loop),
+  return (
+    findAncestor(loop, "TryStatement") !== undefined ||
+    getDescendants(loop).some(
+      (node) =>
+        /^(ReturnStatement|RaiseStatement|YieldStatement)$/.test(node.kind) ||
+        /^(exit|quit)$/.test(asCall(node)?.name ?? "") ||
+        (node.kind === "BreakStatement" &&
+          findAncestor(node, "WhileStatement", "ForStatement") === loop),
+    )
   );
 }
 

@@ -8,6 +8,7 @@ import {
   findCallOf,
   findChild,
   getNodes,
+  getSibling,
 } from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
@@ -202,6 +203,18 @@ export function diagnoseMainGuard({ node }: RuntimeFailure): Diagnosis | undefin
         cause: "main-guard",
         text: 'This check needs two underscores on each side of both words: ‹__name__ == "__main__"›.',
         edits: [replaceRange(comparison, '__name__ == "__main__"')],
+      }
+    : undefined;
+}
+
+/** `except ValueError, error:` compiles, as a list of two exception classes. */
+export function diagnosePython2Except({ node }: RuntimeFailure): Diagnosis | undefined {
+  const comma = getSibling(node, -1);
+  return node.parent?.kind === "TryStatement" && comma?.kind === "," && /^[a-z]/.test(node.text)
+    ? {
+        cause: "python2-except",
+        text: `To give the error a name, write ‹as ${node.text}› instead of using a comma.`,
+        edits: [replaceRange({ ...comma, to: node.from }, " as ")],
       }
     : undefined;
 }

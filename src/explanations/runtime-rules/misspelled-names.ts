@@ -27,8 +27,10 @@ import {
   renameUses,
 } from "./foreign-names";
 import { diagnoseUnquotedKey, diagnoseUnquotedWord } from "./unquoted-words";
+import type { Binding } from "@/explanations/source/bindings";
+import type { CodeNode } from "@/explanations/source/syntax-tree";
 
-function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
+export function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, facts } = failure;
   const name = node.text;
   const isCalled = findCallOf(node) !== undefined;
@@ -90,64 +92,63 @@ function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   };
 }
 
+/** Whether one name abbreviates the other, or the two share a word. */
+function areRelatedNames(first: string, second: string): boolean {
+  const [shorter = "", longer = ""] = [first.toLowerCase(), second.toLowerCase()].sort(
+    (left, right) => left.length - right.length,
+  );
+  const sharesWord = shorter
+    .split("_")
+    .some((word) => word.length > 2 && longer.split("_").includes(word));
+  const differsInDigitsOnly = shorter.replace(/\d/g, "") === longer.replace(/\d/g, "");
+  return !differsInDigitsOnly && (sharesWord || (shorter.length > 2 && longer.includes(shorter)));
+}
+
+function isUnread({ scope, node }: Binding): boolean {
+  return findReads(scope, node.text).every(
+    (use) => use.parent?.kind === "UpdateStatement" && use.from === use.parent.from,
+  );
+}
+
+/** Whether `binding` is a parameter or loop variable of a block around `node`. */
+function isEnclosingVariable({ kind, statement, value }: Binding, node: CodeNode): boolean {
+  // A counter is often unused on purpose, so it only stands in for another one-letter name.
+  const isPlainCounter = asCall(value)?.name === "range" && node.text.length > 1;
+  return (
+    (kind === "parameter" || (kind === "loop" && !isPlainCounter)) && containsRange(statement, node)
+  );
+}
+
+function isComputedJustBefore({ value, statement }: Binding, failure: RuntimeFailure): boolean {
+  const isComputed =
+    /^(Binary|Call)Expression$/.test(value?.kind ?? "") && !statement.text.includes("input(");
+  return (
+    isComputed &&
+    getSibling(statement, 1) === failure.statement &&
+    !asAttribute(failure.node.parent)
+  );
+}
+
 /** A variable that is set and never read is usually the one that the learner meant. */
-function diagnoseRenamedVariable({
-  node,
-  facts,
-  statement,
-}: RuntimeFailure): Diagnosis | undefined {
-  const name = node.text.toLowerCase();
+function diagnoseRenamedVariable(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, facts } = failure;
   const isCalled = findCallOf(node) !== undefined;
-  const visible = getAllBindings(node.source).filter(
-    ({ scope, node: { text } }) =>
-      getAncestors(node).includes(scope) &&
-      text !== "self" &&
-      text !== "_" &&
-      facts.variables.some(
-        ({ code, type }) => code === text && CALLABLE_TYPE.test(type) === isCalled,
-      ),
-  );
-  const unread = visible.filter(({ scope, node: { text } }) =>
-    findReads(scope, text).every(
-      (use) => use.parent?.kind === "UpdateStatement" && use.from === use.parent.from,
-    ),
-  );
-  function isRelated(other: string): boolean {
-    const [shorter = "", longer = ""] = [name, other].sort(
-      (first, second) => first.length - second.length,
-    );
-    const sharesWord = name
-      .split("_")
-      .some((word) => word.length > 2 && other.split("_").includes(word));
-    return (
-      name.replace(/\d/g, "") !== other.replace(/\d/g, "") &&
-      (sharesWord || (shorter.length > 2 && longer.includes(shorter)))
-    );
-  }
-  const related = [unread, visible]
-    .map((bindings) => bindings.filter((binding) => isRelated(binding.node.text.toLowerCase())))
-    .find((bindings) => bindings.length > 0);
-  const local = unread.filter(
-    ({ kind, statement: owner }) =>
-      (kind === "parameter" || kind === "loop") &&
-      getAncestors(node).includes(owner) &&
-      !/^[A-Z]/.test(node.text) &&
-      !/range\(/.test(
-        kind === "loop" && node.text.length > 1 ? (owner.text.split("\n")[0] ?? "") : "",
-      ),
-  );
-  const justComputed = unread.filter(
-    (binding) =>
-      unread.length === 1 &&
-      !binding.statement.text.includes("input(") &&
-      /^(Binary|Call)Expression$/.test(binding.value?.kind ?? "") &&
-      getSibling(binding.statement, 1) === statement &&
-      /^[a-z_]+$/.test(node.text) &&
-      !asAttribute(node.parent),
-  );
-  const candidates = related ?? (local.length > 0 ? local : justComputed);
-  const [binding] = candidates;
-  if (!binding || candidates.some((other) => other.node.text !== binding.node.text)) {
+  const visible = facts.variables
+    .filter(
+      ({ code, type }) => code !== "self" && code !== "_" && CALLABLE_TYPE.test(type) === isCalled,
+    )
+    .flatMap(({ code }) => getBindings(node.source, code))
+    .filter(({ scope }) => containsRange(scope, node));
+  const unread = visible.filter(isUnread);
+  const guessable = /^[A-Z]/.test(node.text) ? [] : unread;
+  const candidateLists = [
+    unread.filter((binding) => areRelatedNames(node.text, binding.node.text)),
+    visible.filter((binding) => areRelatedNames(node.text, binding.node.text)),
+    guessable.filter((binding) => isEnclosingVariable(binding, node)),
+    guessable.filter((binding) => unread.length === 1 && isComputedJustBefore(binding, failure)),
+  ];
+  const [binding, ...others] = candidateLists.find((bindings) => bindings.length > 0) ?? [];
+  if (!binding || others.some((other) => other.node.text !== binding.node.text)) {
     return undefined;
   }
   return {

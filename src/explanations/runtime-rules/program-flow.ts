@@ -3,6 +3,7 @@ import { asCall, asOperation, findAncestor, wrapInCall } from "@/explanations/so
 import { quoteCode } from "@/explanations/wording";
 import { getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
+import { diagnoseTimeout } from "./endless-loops";
 
 export function diagnoseRaiseStatement({
   node,
@@ -97,8 +98,25 @@ function diagnoseOverflow({ errorType, node }: RuntimeFailure): Diagnosis | unde
     : undefined;
 }
 
+function diagnoseEndlessGrowth({
+  errorType,
+  node,
+  statement,
+}: RuntimeFailure): Diagnosis | undefined {
+  const loop =
+    errorType === "MemoryError" ? findAncestor(node, "ForStatement", "WhileStatement") : undefined;
+  const list = asCall(statement.children[0])?.receiver;
+  const iterable = loop?.children.at(-2);
+  if (loop?.kind === "ForStatement" && list && iterable?.text === list.text) {
+    const text = `This loop adds to ${quoteCode(list.text)} while going through it, so it never reaches the end and fills the memory. Loop over a copy, made with ‹list()›.`;
+    return { cause: "list-grows-in-loop", text, edits: wrapInCall(iterable, "list") };
+  }
+  return loop?.kind === "WhileStatement" ? diagnoseTimeout([node.source]) : undefined;
+}
+
 /** Rules that apply whatever the exception's class. */
 export const PROGRAM_FLOW_RULES: RuntimeRule[] = [
+  diagnoseEndlessGrowth,
   diagnoseUnavailableFeature,
   diagnoseOverflow,
   diagnoseEndOfInput,

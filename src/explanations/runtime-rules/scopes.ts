@@ -18,7 +18,6 @@ import {
   findAncestor,
   findChild,
   getCalls,
-  getDescendants,
   insertLineAfter,
 } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
@@ -160,34 +159,31 @@ export function diagnoseMissingScopeDeclaration(failure: RuntimeFailure): Diagno
 }
 
 export function diagnoseMissingSelfPrefix({ node, facts }: RuntimeFailure): Diagnosis | undefined {
-  if (
-    !facts.nameOwners.includes("self") &&
-    !(
-      findAncestor(node, "ClassDefinition")?.text.includes(`self.${node.text} =`) &&
-      facts.variables.some(({ code }) => code === "self")
-    )
-  ) {
+  const method = getScope(node);
+  const variableNames = facts.variables.map(({ code }) => code);
+  const classText = findAncestor(node, "ClassDefinition")?.text ?? "";
+  const attributeNames = [...classText.matchAll(/\bself\.([^\s.[(=]+) *=[^=]/g)].map(
+    ([, name = ""]) => name,
+  );
+  const isAttribute = facts.nameOwners.includes("self") || attributeNames.includes(node.text);
+  if (!isAttribute || !variableNames.includes("self")) {
     return undefined;
   }
-  const method = getScope(node);
-  const uses = findOccurrences(method, node.text).filter((use) => use.parent !== method);
-  const siblingUses =
-    uses.length > 0
-      ? getDescendants(method).filter(
-          (other) =>
-            other.kind === "VariableName" &&
-            other.text !== node.text &&
-            getScope(method).text.includes(`self.${other.text} =`) &&
-            !facts.variables.some(({ code }) => code === other.text) &&
-            !getBindings(node.source, other.text).some(({ scope }) => scope === method) &&
-            findOccurrences(method, other.text).includes(other),
-        )
-      : [];
+  const otherUndefinedNames = attributeNames.filter(
+    (name) =>
+      !variableNames.includes(name) &&
+      !getBindings(node.source, name).some(({ scope }) => scope === method),
+  );
+  const uses = [...new Set([node.text, ...otherUndefinedNames])].flatMap((name) =>
+    findOccurrences(method, name),
+  );
   return {
     cause: "missing-self-prefix",
     text: `‹${node.text}› belongs to the object, so inside a method it is written ‹self.${node.text}›.`,
     location: node,
-    edits: [...uses, ...siblingUses].map((use) => insertAt(node.source, use.from, "self.")),
+    edits: uses
+      .filter((use) => use.parent !== method)
+      .map((use) => insertAt(node.source, use.from, "self.")),
   };
 }
 

@@ -1,11 +1,5 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import {
-  findOccurrences,
-  findReads,
-  getAllBindings,
-  getBindings,
-  getScope,
-} from "@/explanations/source/bindings";
+import { findReads, getAllBindings, getBindings, getScope } from "@/explanations/source/bindings";
 import {
   getLineRange,
   getRangeText,
@@ -25,7 +19,6 @@ import {
   getStatement,
 } from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
-import { findSimilarWord } from "@/explanations/spelling";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
   diagnoseClassVariable,
@@ -39,6 +32,8 @@ import {
   diagnoseMisspelledFirstAssignment,
   diagnoseMissingStartValue,
 } from "./start-values";
+import { diagnosePython2Except } from "./foreign-names";
+import { diagnoseTypo } from "./misspelled-names";
 
 function moveStatementBefore(statement: CodeNode, target: CodeNode, separator: string): TextEdit[] {
   const range = getLineRange(statement.source, statement.line, getLastLine(statement));
@@ -189,6 +184,7 @@ function diagnoseSkippedAssignment(failure: RuntimeFailure): Diagnosis | undefin
 }
 
 export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
+  diagnosePython2Except,
   diagnoseClassVariable,
   diagnoseMissingSelfPrefix,
   diagnoseComparisonAsAssignment,
@@ -207,19 +203,5 @@ export const UNBOUND_LOCAL_RULES: RuntimeRule[] = [
   diagnoseMissingStartValue,
   diagnoseUseBeforeDefinition,
   diagnoseSkippedAssignment,
-  (failure) => {
-    const candidate = findSimilarWord(
-      failure.node.text,
-      failure.facts.variables.map(({ code }) => code),
-    );
-    return candidate === undefined
-      ? undefined
-      : {
-          cause: "misspelled-name",
-          text: `‹${failure.node.text}› has no value yet. You have a variable called ‹${candidate}›, so this looks like a typo.`,
-          edits: findOccurrences(getScope(failure.node), failure.node.text).map((use) =>
-            replaceRange(use, candidate),
-          ),
-        };
-  },
+  diagnoseTypo,
 ];

@@ -17,50 +17,50 @@ import {
 import { quoteCode } from "@/explanations/wording";
 import { getInputs } from "./none-values";
 import { describeLine, findOrigin, getType } from "./runtime-failure";
-import type { RuntimeFailure } from "./runtime-failure";
+import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
+import type { CodeNode } from "@/explanations/source/syntax-tree";
 
 const FUNCTION_TYPE =
   /^(function|method|builtin_function_or_method|(?:class)?method_descriptor|classmethod|staticmethod)$/;
 const TAKES_NO_ARGUMENTS =
   /^(input|lower|upper|title|capitalize|[lr]?strip|split|keys|values|items|read|readlines?|copy|pop|random|now|today|time|isdigit|splitlines|perf_counter|popleft|json|fetchall|fetchone)$/;
 
-export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | undefined {
+function diagnoseSquareBracketCall(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, message } = failure;
+  const callee = asSubscript(node)?.container;
+  const isCallable =
+    /(function|method|'type)' object is not subscriptable|^type '\w+' is not subscriptable/.test(
+      message,
+    );
+  // In `text.split[0]` the square brackets are right and the call is missing.
+  const isCallMissing = /\.(split|keys|values|items|lower|upper)$/.test(callee?.text ?? "");
+  if (!callee || !isCallable || isCallMissing || findOrigin(failure, callee) !== callee) {
+    return undefined;
+  }
+  const subscripts = getNodes(node.source).flatMap((other) => asSubscript(other) ?? []);
+  return {
+    cause: "square-bracket-call",
+    text: `${quoteCode(callee.text)} is a function, so call it with round brackets ‹( )›. Square brackets pick an item out of a list.`,
+    location: node,
+    edits: subscripts
+      .filter(({ container }) => container.text === callee.text)
+      .map(({ brackets }) => replaceRange(brackets, `(${brackets.text.slice(1, -1)})`)),
+  };
+}
+
+/** An attribute whose value could not be read may be a method too. */
+function mayBeFunction(failure: RuntimeFailure, node: CodeNode): boolean {
+  const type = getType(failure, node);
+  return type === undefined ? asAttribute(node) !== undefined : FUNCTION_TYPE.test(type);
+}
+
+function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, message, sources } = failure;
-  const subscript = asSubscript(node);
   const isAboutFunction = /\b(builtin_function_or_method|function|method)(?:'|"| object|$)/.test(
     message,
   );
-  const isTypeSubscript = /type '\w+' is not subscriptable|'type' object is not subscriptable/.test(
-    message,
-  );
-  if (
-    subscript &&
-    (isAboutFunction || isTypeSubscript) &&
-    message.includes("not subscriptable") &&
-    !/^(split|keys|values|items|lower|upper)$/.test(
-      asAttribute(findOrigin(failure, subscript.container))?.property.text ?? "",
-    ) &&
-    findOrigin(failure, subscript.container) === subscript.container
-  ) {
-    const sameMistakes = getNodes(node.source).flatMap((other) =>
-      asSubscript(other)?.container.text === subscript.container.text
-        ? (asSubscript(other)?.brackets ?? [])
-        : [],
-    );
-    return {
-      cause: "square-bracket-call",
-      text: `${quoteCode(subscript.container.text)} is a function, so call it with round brackets ‹( )›. Square brackets pick an item out of a list.`,
-      location: node,
-      edits: sameMistakes.map((brackets) =>
-        replaceRange(brackets, `(${brackets.text.slice(1, -1)})`),
-      ),
-    };
-  }
-  const culprit = getInputs(failure).find((input) =>
-    input !== node.children[0] || node.kind !== "CallExpression"
-      ? FUNCTION_TYPE.test(getType(failure, input) ?? "") ||
-        (asAttribute(input) && getType(failure, input) === undefined)
-      : false,
+  const culprit = getInputs(failure).find(
+    (input) => input !== asCall(node)?.callee && mayBeFunction(failure, input),
   );
   if (!isAboutFunction || !culprit) {
     return undefined;
@@ -111,7 +111,7 @@ export function diagnoseUncalledFunction(failure: RuntimeFailure): Diagnosis | u
   };
 }
 
-export function diagnoseUncalledType(failure: RuntimeFailure): Diagnosis | undefined {
+function diagnoseUncalledType(failure: RuntimeFailure): Diagnosis | undefined {
   const receiver = asCall(failure.node)?.receiver;
   if (!receiver || !/^(descriptor '|unbound method )/.test(failure.message)) {
     return undefined;
@@ -129,3 +129,9 @@ export function diagnoseUncalledType(failure: RuntimeFailure): Diagnosis | undef
     edits: [appendToNode(origin, "()")],
   };
 }
+
+export const UNCALLED_FUNCTION_RULES: RuntimeRule[] = [
+  diagnoseSquareBracketCall,
+  diagnoseUncalledFunction,
+  diagnoseUncalledType,
+];

@@ -36,35 +36,31 @@ function renameEverywhere(
     .map(({ index }) => replaceRange({ source, from: index, to: index + name.length }, newName));
 }
 
+/** Captures the name in an assignment, a loop variable, a parameter or a function's name. */
+const DECLARED_NAME =
+  /^(?:self\.)?(\w+)\s*=(?!=)|^for (\w+) in |^def (?:\w+\(.*?\b(class|from|pass|in|lambda|global)\s*[,)=]|(\w+)\()/;
+/** What follows a name but not a keyword in its own role. */
+const AFTER_NAME = String.raw`(?= ?[-+*/=,.)\]}[:<>!]|\(|\n|$| in )`;
+/** In their own role these are followed by the same characters as a name, so no rename is safe. */
+const AMBIGUOUS_KEYWORD = /^(True|False|None|else|try|finally|except|if|in|or|and|not|is)$/;
+
 function diagnoseKeywordAsName(failure: SyntaxFailure): Diagnosis[] {
-  const match =
-    /^(?:self\.)?(\w+)\s*=(?!=)|^for (\w+) in |^def (?:\w+\(.*?\b(class|from|pass|in|lambda|global)\s*[,)=]|(\w+)\()/.exec(
-      failure.statement.code,
-    );
-  const keyword = match?.slice(1).find((group) => KEYWORDS.includes(group));
+  const keyword = DECLARED_NAME.exec(failure.statement.code)
+    ?.slice(1)
+    .find((name) => KEYWORDS.includes(name));
   if (!keyword) {
     return [];
   }
   const diagnosis = {
     cause: "keyword-as-name",
     text: `‹${keyword}› is a reserved keyword: Python already uses it, so it can't be one of your names. Choose another, such as ‹${keyword}_›.`,
+    location: failure.errorLine,
   };
-  const statementEnd = /^(pass|break|continue|return)$/.test(keyword)
-    ? String.raw`(?<!^\s*${keyword})|(?=\s*[-+]?=)`
-    : "";
-  const edits = renameEverywhere(
-    failure,
-    keyword,
-    `${keyword}_`,
-    String.raw`(?= ?[-+*/=,.)\]}[:<>!]|\(|\n|$| in )`,
-  ).filter(
-    (edit) =>
-      !statementEnd ||
-      !failure.lines.some((line) => line.from === edit.from && line.to === edit.to),
+  const edits = renameEverywhere(failure, keyword, `${keyword}_`, AFTER_NAME).filter(
+    // A line that is only `pass` or `break` is the statement.
+    (edit) => !failure.lines.some((line) => line.from === edit.from && line.to === edit.to),
   );
-  return /^[A-Z]|^(else|try|finally|except|if|in|or|and|not|is)$/.test(keyword)
-    ? [diagnosis]
-    : [{ ...diagnosis, edits, location: failure.errorLine }, diagnosis];
+  return AMBIGUOUS_KEYWORD.test(keyword) ? [diagnosis] : [{ ...diagnosis, edits }, diagnosis];
 }
 
 function diagnoseInvalidName(failure: SyntaxFailure): Diagnosis[] {

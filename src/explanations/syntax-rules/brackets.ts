@@ -1,130 +1,13 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import type { CodeLine } from "@/explanations/source/masked-code";
-import { getLineNumber, insertAt, replaceRange } from "@/explanations/source/source-file";
-import {
-  BLOCK_KEYWORD,
-  NAME,
-  buildPattern,
-  createRewriteRule,
-  isNameBound,
-  rewriteCode,
-} from "./syntax-failure";
+import { insertAt, replaceRange } from "@/explanations/source/source-file";
+import { NAME, buildPattern, createRewriteRule, isNameBound, rewriteCode } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
-
-const CLOSER_BY_OPENER: Record<string, string> = { "(": ")", "[": "]", "{": "}" };
-const OPENER_BY_CLOSER: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
-/** Functions of one argument, whose bracket closes before a comma or a join with more text. */
-const UNARY_CALL = /\b(?:str|len|int|float|abs|sum|type)$/;
-
-interface BracketScan {
-  /** Offsets of the brackets still open at the first stray closer, or at the end of the file. */
-  openOffsets: number[];
-  strayOffset?: number;
-}
-
-function scanBrackets(masked: string): BracketScan {
-  const openOffsets: number[] = [];
-  for (const { 0: bracket, index } of masked.matchAll(/[()[\]{}]/g)) {
-    if (bracket in CLOSER_BY_OPENER) {
-      openOffsets.push(index);
-    } else if (masked[openOffsets.at(-1) ?? -1] === OPENER_BY_CLOSER[bracket]) {
-      openOffsets.pop();
-    } else {
-      return { openOffsets, strayOffset: index };
-    }
-  }
-  return { openOffsets };
-}
-
-/** The last line of the statement that an unclosed bracket on `first` was meant to end with. */
-function findLastLine({ lines }: SyntaxFailure, first: CodeLine): CodeLine {
-  let last = first;
-  for (const line of lines.slice(first.line).filter(({ code }) => code !== "")) {
-    const isDeeper = line.indent.length > first.indent.length;
-    const continuesExpression = /[,([{+]$/.test(last.code) || /^[)\]}+.]|^f?["']/.test(line.code);
-    if (
-      last.code.endsWith(":") ||
-      !continuesExpression ||
-      (!isDeeper && !/^[)\]}"'\d]/.test(line.code))
-    ) {
-      break;
-    }
-    last = line;
-  }
-  return last;
-}
-
-/** Where an inner call such as `str(age` should close, when a later bracket was taken for its own. */
-function findInnerEnds(code: string, isCondition: boolean): number[] {
-  const operand = String.raw`(?:[\w.]+(?:\[[^\]]*\]|\([^()]*\))*|f?"[^"]*"|f?'[^']*')`;
-  const calls = code.matchAll(
-    new RegExp(
-      String.raw`(\w+)\((?=(${operand}(?: ?[-+*/] ?[\w.]+(?![\w("']))*?)(\s*(?:\+\s*f?["']|,|[<>]|[=!]=|\/|\.(?:lower|upper|strip|split)\()))`,
-      "g",
-    ),
-  );
-  return [...calls]
-    .filter(({ 1: name = "", 3: next = "" }) =>
-      UNARY_CALL.test(name)
-        ? name !== "str" || !next.includes("/")
-        : (isCondition && /[<>=]/.test(next)) || (name === "input" && next.includes(".")),
-    )
-    .filter(({ 1: name = "", 3: next = "" }) => !next.includes("/") || /len|sum/.test(name))
-    .map(({ index, 0: call, 2: argument = "" }) => index + call.length + argument.length);
-}
-
-function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
-  const { source, masked, lines, errorLine } = failure;
-  const { openOffsets, strayOffset } = scanBrackets(masked);
-  const innermostOffset = openOffsets.at(-1) ?? -1;
-  const first = lines[getLineNumber(source, innermostOffset) - 1];
-  const isStrayOnLaterLine =
-    strayOffset === undefined || (first && strayOffset > findLastLine(failure, first).to);
-  if (
-    innermostOffset === -1 ||
-    !first ||
-    first.line > errorLine.line ||
-    !isStrayOnLaterLine ||
-    failure.message.startsWith("unterminated")
-  ) {
-    return [];
-  }
-  const last = findLastLine(failure, first);
-  const opener = masked[innermostOffset] ?? "(";
-  const closers = openOffsets
-    .filter((offset) => offset >= first.from)
-    .map((offset) => CLOSER_BY_OPENER[masked[offset] ?? ""])
-    .reverse()
-    .join("");
-  const isHeader = BLOCK_KEYWORD.test(first.code);
-  const diagnosis = {
-    cause: "unclosed-bracket",
-    text: `The ${opener === "(" ? "round bracket (parenthesis)" : "bracket"} ‹${opener}› on line ${first.line} is never closed, so Python reads the lines after it as part of this one. Add the missing closing ‹${CLOSER_BY_OPENER[opener]}›.`,
-    location: first,
-  };
-  const operatorIndex = (
-    opener === "["
-      ? /(?<=\w\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])|(?<=\w\[-?\d+)(?= [-+*/] \D)/
-      : /(?<=^with .*) as /
-  ).exec(first.code)?.index;
-  const innerEnds =
-    opener === "(" && !first.code.startsWith("def ") ? findInnerEnds(first.code, isHeader) : [];
-  const isBlockLayout = last !== first && /[([{]$/.test(first.code) && !/^[)\]}]/.test(last.code);
-  const lastLineEnd = source.content.indexOf("\n", last.to);
-  const edits = [
-    ...[...innerEnds, ...(operatorIndex ? [operatorIndex] : [])].map((index) =>
-      insertAt(source, first.from + index, closers),
-    ),
-    ...(isBlockLayout && lastLineEnd !== -1
-      ? [insertAt(source, lastLineEnd, `\n${first.indent}${closers}`)]
-      : []),
-    insertAt(source, last.to - (/[:;]$/.test(last.code) ? 1 : 0), closers),
-  ];
-  return [
-    ...edits.map((edit) => ({ ...diagnosis, edits: [edit] })),
-    ...(/never closed/.test(failure.message) ? [diagnosis] : []),
-  ];
-}
+import {
+  CLOSER_BY_OPENER,
+  OPENER_BY_CLOSER,
+  scanBrackets,
+  diagnoseUnclosedBracket,
+} from "./unclosed-brackets";
 
 function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
   const { source, masked, from } = failure;

@@ -1,5 +1,4 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import type { CodeLine } from "@/explanations/source/masked-code";
 import { getIndentUnit, getLineText, setIndent } from "@/explanations/source/source-file";
 import { BLOCK_KEYWORD, getStatementsAbove, takeLinesBelow } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
@@ -148,51 +147,55 @@ function diagnoseMisalignedClause(failure: SyntaxFailure): Diagnosis[] {
   });
 }
 
+/** The error line is at a regular depth, and the block's earlier lines are the irregular ones. */
+function diagnoseOverindentedStart(failure: SyntaxFailure): Diagnosis | undefined {
+  const { source, errorLine, message } = failure;
+  const [previous, header] = getOpenLines(failure, errorLine);
+  if (!previous || !header || !message.startsWith("unindent does not match")) {
+    return undefined;
+  }
+  const isRegular =
+    errorLine.indent === header.indent + getIndentUnit(source) ||
+    (errorLine.indent.length % 4 === 0 && previous.indent.length % 4 !== 0);
+  const earlierLines = getBlock(failure, header).filter(
+    ({ indent, line }) => indent === previous.indent && line < errorLine.line,
+  );
+  return isRegular
+    ? {
+        cause: "inconsistent-indent",
+        text: `Line ${previous.line} is indented further than line ${errorLine.line}, but they belong to the same block. Give them exactly the same number of spaces.`,
+        edits: earlierLines.map((line) => setIndent(line, errorLine.indent)),
+      }
+    : undefined;
+}
+
 function diagnoseInconsistentDedent(failure: SyntaxFailure): Diagnosis[] {
   const { errorLine } = failure;
   if (!failure.message.startsWith("unindent does not match")) {
     return [];
   }
   const width = errorLine.indent.length;
-  const openLines = getOpenLines(failure, errorLine);
-  const [previous, header] = openLines;
+  const [next] = takeLinesBelow(failure, errorLine, () => true);
+  const run = takeLinesBelow(failure, errorLine, (line) => line.indent.length >= width);
+  // The nearest depth is tried first. A tie goes to the next line's depth, then to the deeper one.
+  const indents = getOpenLines(failure, errorLine)
+    .map(({ indent }) => ({
+      indent,
+      distance: Math.abs(indent.length - width) - (indent === next?.indent ? 0.5 : 0),
+    }))
+    .sort(
+      (first, second) =>
+        first.distance - second.distance || second.indent.length - first.indent.length,
+    );
+  const editLists = indents.flatMap(({ indent }) => [
+    ...(next?.indent === errorLine.indent ? [] : [[setIndent(errorLine, indent)]]),
+    shiftLines([errorLine, ...run], indent),
+  ]);
   const diagnosis = {
     cause: "inconsistent-indent",
     text: `The indentation of line ${errorLine.line} doesn't line up with any block above it. Lines in the same block need exactly the same number of spaces.`,
   };
-  const isPreviousTooDeep =
-    (previous && header && errorLine.indent === header.indent + getIndentUnit(failure.source)) ||
-    (previous && header && width % 4 === 0 && previous.indent.length % 4 !== 0);
-  const [next] = takeLinesBelow(failure, errorLine, () => true);
-  const sameIndentRun = [
-    errorLine,
-    ...takeLinesBelow(failure, errorLine, (line) => line.indent.length >= width),
-  ];
-  function measureDistance({ indent }: CodeLine): number {
-    return (
-      Math.abs(indent.length - width) - (indent === next?.indent ? 0.5 : 0) - indent.length / 1000
-    );
-  }
-  const candidates = [...openLines]
-    .sort((first, second) => measureDistance(first) - measureDistance(second))
-    .flatMap(({ indent }) =>
-      [[setIndent(errorLine, indent)], shiftLines(sameIndentRun, indent)].slice(
-        next?.indent === errorLine.indent ? 1 : 0,
-      ),
-    );
-  const previousFix =
-    previous && isPreviousTooDeep
-      ? [
-          {
-            ...diagnosis,
-            text: `Line ${previous.line} is indented further than line ${errorLine.line}, but they belong to the same block. Give them exactly the same number of spaces.`,
-            edits: getBlock(failure, header ?? previous)
-              .filter((line) => line.indent === previous.indent && line.line < errorLine.line)
-              .map((line) => setIndent(line, errorLine.indent)),
-          },
-        ]
-      : [];
-  return [...previousFix, ...candidates.map((edits) => ({ ...diagnosis, edits })), diagnosis];
+  return [...editLists.map((edits) => ({ ...diagnosis, edits })), diagnosis];
 }
 
 function diagnoseInterruptedClause(failure: SyntaxFailure): Diagnosis[] {
@@ -233,6 +236,7 @@ export const INDENTATION_RULES: SyntaxRule[] = [
   diagnoseMissingIndent,
   diagnoseUnexpectedIndent,
   diagnoseMisalignedClause,
+  diagnoseOverindentedStart,
   diagnoseInconsistentDedent,
   diagnoseInterruptedClause,
 ];

@@ -226,12 +226,6 @@ export const OTHER_LANGUAGE_RULES: SyntaxRule[] = [
       `To build on another class, put it in brackets: ‹class ${name}(${base}):›.`,
   }),
   createRewriteRule({
-    cause: "python2-except",
-    pattern: /^(except [\w.]+),\s*([a-z_]\w*)\s*:/,
-    replacement: "$1 as $2:",
-    text: (_, __, name) => `To give the error a name, write ‹as ${name}› instead of using a comma.`,
-  }),
-  createRewriteRule({
     cause: "python2-raise",
     pattern: /^(raise [\w.]+),?\s+(f?["'].*)$/,
     replacement: "$1($2)",
