@@ -11,6 +11,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { InlineCode } from "@/components/ui/inline-code";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useIsPro } from "@/pro/entitlement-store";
 import type { ProgramFile, RunResult } from "@/runner/python-runner";
 import { useServices } from "@/services/services-context";
@@ -30,7 +31,11 @@ interface ExplanationCardProps {
   onApplyFix?: ApplyFixHandler;
 }
 
-function FixOutcome({ isApplied }: { isApplied: boolean }): ReactNode {
+const APPLIED_TEXT = "Fix applied. Run again to try it.";
+const REFUSED_TEXT =
+  "This line has changed since the run, so the fix wasn't applied. Run again to check it.";
+
+function FixOutcome({ isApplied, text }: { isApplied: boolean; text: string }): ReactNode {
   return (
     <View role="alert" style={styles.row}>
       <Icon
@@ -38,9 +43,7 @@ function FixOutcome({ isApplied }: { isApplied: boolean }): ReactNode {
         color={isApplied ? colors.accent : colors.error}
       />
       <Text tone={isApplied ? "accent" : "error"} style={styles.fill}>
-        {isApplied
-          ? "Fix applied. Run again to try it."
-          : "This line has changed since the run, so the fix wasn't applied. Run again to check it."}
+        {text}
       </Text>
     </View>
   );
@@ -56,6 +59,8 @@ function UnlockedCard({ files, result, onGoToLine, onApplyFix }: ExplanationCard
   const { explanation, fixStatus } = useStore(store);
   const location = explanation?.location;
   const isSettled = fixStatus === "applied" || fixStatus === "refused";
+  const outcomeText = fixStatus === "applied" ? APPLIED_TEXT : REFUSED_TEXT;
+  useAnnouncement(isSettled ? outcomeText : "");
   const canApply = explanation?.fix && onApplyFix && !isSettled;
   return (
     <Card role="region" aria-label="Explanation" style={styles.card}>
@@ -83,7 +88,7 @@ function UnlockedCard({ files, result, onGoToLine, onApplyFix }: ExplanationCard
           {explanation.fix && <FixDiff fix={explanation.fix} />}
         </View>
       )}
-      {isSettled && <FixOutcome isApplied={fixStatus === "applied"} />}
+      {isSettled && <FixOutcome text={outcomeText} isApplied={fixStatus === "applied"} />}
       {(canApply || (location && onGoToLine)) && (
         <View style={styles.actions}>
           {canApply && (

@@ -1,7 +1,7 @@
 import { diffArrays } from "diff";
 
 /** One run of changed lines. `line` is its first line in the file that ran, starting at 1. */
-export interface LineChange {
+interface LineChange {
   line: number;
   removedLines: string[];
   addedLines: string[];

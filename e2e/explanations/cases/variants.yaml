@@ -1,3 +1,157 @@
+- cause: missing-closing-quote
+  source: |
+    print("Gap:, abs(1 - 3))
+  fixLine: 1
+  fixedStdout: |
+    Gap: 2
+
+- cause: missing-opening-quote
+  source: |
+    score = 1
+    print(score, of 4")
+  fixLine: 2
+  fixedStdout: |
+    1 of 4
+
+- cause: missing-opening-quote
+  source: |
+    letter = "a"
+    if letter in aeiou":
+        print(1)
+  fixLine: 2
+  fixedStdout: |
+    1
+
+- cause: line-left-function
+  source: |
+    def greet(name):
+        print("Hi")
+    print(name)
+
+    greet("Bo")
+  fixLine: 3
+  fixedStdout: |
+    Hi
+    Bo
+
+- cause: missing-closing-quote
+  source: |
+    print("Name? )
+    print(len("a ))
+  fixLine: 1
+  fixedStdout: |
+    Name? 
+    2
+
+- cause: unclosed-bracket
+  source: |
+    f = 212
+    c = (f - 32 * 5 / 9
+    print(c)
+  fixLine: 2
+  fixedStdout: |
+    100.0
+
+- cause: unclosed-bracket
+  source: |
+    grid = [
+        [1, 2,
+        [3, 4],
+    ]
+    print(grid)
+  fixLine: 2
+  fixedStdout: |
+    [[1, 2], [3, 4]]
+
+- cause: index-braces
+  source: |
+    ages = {"a": 1}
+    print(ages{"a"})
+  fixLine: 2
+  fixedStdout: |
+    1
+
+- cause: missing-indent
+  source: |
+    if False:
+    print(1)
+    print(2)
+
+    print(3)
+  fixLine: 2
+  fixedStdout: |
+    3
+
+- cause: unclosed-triple-quotes
+  source: |
+    def area(r):
+        '''Area of a square
+        return r * r
+    print(area(2))
+  fixLine: 2
+  fixedStdout: |
+    4
+
+- cause: unclosed-triple-quotes
+  source: |
+    menu = """1. Add
+    2. Quit
+    print(menu.strip())
+  fixLine: 2
+  fixedStdout: |
+    1. Add
+    2. Quit
+
+- cause: missing-if
+  source: |
+    x = 5
+    x > 3:
+        print("big")
+  fixLine: 2
+  fixedStdout: |
+    big
+
+- cause: keyword-before-call
+  source: |
+    def greet(name):
+        print(name)
+    def greet("Bo")
+  fixLine: 3
+  fixedStdout: |
+    Bo
+
+- cause: leading-zero
+  source: |
+    phone = 07700
+    print("Call " + phone)
+  fixLine: 1
+  fixedStdout: |
+    Call 07700
+
+- cause: spaces-in-number
+  source: |
+    big = 1 000 000
+    print(big)
+  fixLine: 1
+  fixedStdout: |
+    1000000
+
+- cause: unit-in-number
+  source: |
+    weight = 70kg
+    print(weight)
+  fixLine: 1
+  fixedStdout: |
+    70
+
+- cause: foreign-comment
+  source: |
+    count = 0 // tally
+    print(count)
+  fixLine: 1
+  fixedStdout: |
+    0
+
 - cause: missing-opening-quote
   source: |
     print("Age", input(Your age: "))

@@ -89,7 +89,9 @@ function diagnoseUnchangedCondition({
     next &&
     /^(Update|Assign)Statement$/.test(next.kind) &&
     names.includes(next.children[0]?.text ?? "") &&
-    (next.kind === "UpdateStatement" || names.includes(next.children[2]?.children[0]?.text ?? ""))
+    (next.kind === "UpdateStatement" ||
+      next.text.includes("input(") ||
+      names.includes(next.children[2]?.children[0]?.text ?? ""))
   ) {
     return {
       cause: "update-outside-loop",

@@ -218,3 +218,30 @@ export function diagnosePython2Except({ node }: RuntimeFailure): Diagnosis | und
       }
     : undefined;
 }
+
+/** `count = 0 // counter` compiles, as a division by an undefined name. */
+export function diagnoseSlashComment({
+  node,
+  statement,
+  facts,
+}: RuntimeFailure): Diagnosis | undefined {
+  const operator = getSibling(node, -1);
+  const followsLiteral =
+    /^(Number|String|ArrayExpression)$/.test(getSibling(node, -2)?.kind ?? "") &&
+    node.parent?.parent === statement;
+  if (
+    operator?.text !== "//" ||
+    !followsLiteral ||
+    findSimilarWord(
+      node.text,
+      facts.variables.map(({ code }) => code),
+    )
+  ) {
+    return undefined;
+  }
+  return {
+    cause: "foreign-comment",
+    text: `In Python ‹//› divides, so ‹${node.text}› is read as a variable. Start a comment with ‹#›.`,
+    edits: [replaceRange(operator, "#")],
+  };
+}

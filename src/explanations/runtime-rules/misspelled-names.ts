@@ -24,6 +24,7 @@ import {
   diagnoseMainGuard,
   diagnoseMethodAsFunction,
   diagnoseMissingSelf,
+  diagnoseSlashComment,
   renameUses,
 } from "./foreign-names";
 import { diagnoseUnquotedKey, diagnoseUnquotedWord } from "./unquoted-words";
@@ -199,6 +200,7 @@ function diagnoseUndefinedName({ node, facts }: RuntimeFailure): Diagnosis | und
 }
 
 export const MISSPELLED_NAME_RULES: RuntimeRule[] = [
+  diagnoseSlashComment,
   diagnoseMainGuard,
   diagnoseForeignConstant,
   diagnoseForeignFunction,

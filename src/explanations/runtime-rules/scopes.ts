@@ -10,7 +10,12 @@ import {
   getScope,
 } from "@/explanations/source/bindings";
 import type { Binding } from "@/explanations/source/bindings";
-import { insertAt, insertLineBefore } from "@/explanations/source/source-file";
+import {
+  getIndent,
+  insertAt,
+  insertLineBefore,
+  setIndent,
+} from "@/explanations/source/source-file";
 import {
   appendToNode,
   asCall,
@@ -18,6 +23,8 @@ import {
   findAncestor,
   findChild,
   getCalls,
+  getLastLine,
+  getSibling,
   insertLineAfter,
 } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
@@ -204,4 +211,31 @@ export function diagnoseClassVariable({ node }: RuntimeFailure): Diagnosis | und
       insertAt(node.source, use.from, `${className}.`),
     ),
   };
+}
+
+export function diagnoseLineLeftFunction({
+  node,
+  statement,
+}: RuntimeFailure): Diagnosis | undefined {
+  const definition = getSibling(statement, -1);
+  const last =
+    definition?.kind === "FunctionDefinition" ? getBodyStatements(definition).at(-1) : undefined;
+  if (
+    !definition ||
+    !last ||
+    last.kind === "ReturnStatement" ||
+    getLastLine(last) !== statement.line - 1 ||
+    getLastLine(statement) !== statement.line
+  ) {
+    return undefined;
+  }
+  const functionName = getDefinitionName(definition);
+  const isLocal = getBindings(node.source, node.text).some(({ scope }) => scope === definition);
+  return isLocal && findOccurrences(statement, functionName).length === 0
+    ? {
+        cause: "line-left-function",
+        text: `‹${node.text}› only exists inside ‹${functionName}›, and this line isn't indented, so it is outside that function. Indent it to make it part of the function.`,
+        edits: [setIndent(statement, getIndent(last))],
+      }
+    : undefined;
 }

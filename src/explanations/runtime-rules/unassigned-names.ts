@@ -22,6 +22,7 @@ import type { CodeNode } from "@/explanations/source/syntax-tree";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import {
   diagnoseClassVariable,
+  diagnoseLineLeftFunction,
   diagnoseLocalUsedOutside,
   diagnoseMissingScopeDeclaration,
   diagnoseMissingSelfPrefix,
@@ -192,6 +193,7 @@ export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
   diagnoseMissingStartValue,
   diagnoseUseBeforeDefinition,
   diagnoseSkippedAssignment,
+  diagnoseLineLeftFunction,
   diagnoseLocalUsedOutside,
 ];
 

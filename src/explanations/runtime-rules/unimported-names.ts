@@ -37,7 +37,7 @@ export function getModuleName({ fileName }: SourceFile): string {
   return fileName.replace(/\.py$/, "");
 }
 
-export function insertImport(source: SourceFile, code: string): TextEdit {
+function insertImport(source: SourceFile, code: string): TextEdit {
   const statements = getNodes(source)[0]?.children ?? [];
   const index = statements.findIndex(({ text }) => !/^(["']|from __future__)/.test(text));
   const statement = statements[index];

@@ -11,6 +11,7 @@ import {
   takeLinesBelow,
 } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+import { getBlock } from "./blocks";
 
 const SHORT_KEYWORD_TYPOS: Record<string, string> = {
   fi: "if",
@@ -114,6 +115,17 @@ function diagnoseStrayColon(failure: SyntaxFailure): Diagnosis | undefined {
       cause: "stray-colon",
       text: "This line doesn't start a block, so it shouldn't end with a colon ‹:›. Only lines such as ‹if›, ‹for› and ‹def› do.",
       edits: [replaceRange({ ...statement, from: statement.to - 1 }, "")],
+    };
+  }
+  const testedName = /^([\w.]+).*?(?:[<>]|[=!]=)/.exec(statement.code)?.[1];
+  if (testedName && !statement.code.slice(testedName.length).match(/^ \w/)) {
+    const isLoop = getBlock(failure, statement).some(
+      ({ code }) => code.startsWith(`${testedName} `) && /^\S+ [-+*/]*= /.test(code),
+    );
+    return {
+      cause: "missing-if",
+      text: "This line is a condition with nothing in front of it. Start it with ‹if› to test it once, or ‹while› to repeat.",
+      edits: isLoop ? undefined : [insertAt(failure.source, statement.from, "if ")],
     };
   }
   const name = buildPattern`^(${NAME})\s*(?:\([^()<>]*\))?:$`.exec(statement.code)?.[1];

@@ -80,6 +80,19 @@ export function findUnindentedBody(failure: SyntaxFailure, header: CodeLine): Co
     );
     return [errorLine, ...(endIndex === -1 ? candidates : candidates.slice(0, endIndex))];
   }
+  const isBranch = /^(if|elif|else|with|except)\b/.test(header.code);
+  // Without a loop variable to go by, a blank line is the best sign of where the block ends.
+  if (
+    isBranch &&
+    gapIndex !== -1 &&
+    errorLine.indent === header.indent &&
+    paragraph.every(
+      (line) =>
+        line.isContinuation || (line.indent === header.indent && !BLOCK_KEYWORD.test(line.code)),
+    )
+  ) {
+    return [errorLine, ...paragraph];
+  }
   let count = 0;
   for (const [index, line] of paragraph.entries()) {
     const isNested = line.indent.length > errorLine.indent.length || line.isContinuation;

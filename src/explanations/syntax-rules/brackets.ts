@@ -5,8 +5,9 @@ import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
 import {
   CLOSER_BY_OPENER,
   OPENER_BY_CLOSER,
-  scanBrackets,
   diagnoseUnclosedBracket,
+  diagnoseUnclosedRow,
+  scanBrackets,
 } from "./unclosed-brackets";
 
 function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
@@ -119,6 +120,7 @@ function diagnoseUnmatchedBracket(failure: SyntaxFailure): Diagnosis[] {
 }
 
 export const BRACKET_RULES: SyntaxRule[] = [
+  diagnoseUnclosedRow,
   diagnoseUnclosedBracket,
   diagnoseMismatchedBracket,
   diagnoseUnmatchedBracket,
@@ -139,6 +141,13 @@ export const BRACKET_RULES: SyntaxRule[] = [
     pattern: /\b(print|input|range|len|int|str|float)\{([^{}]*)\}/g,
     replacement: "$1($2)",
     text: (_, name) => `Call ‹${name}› with round brackets, not curly braces: ‹${name}(…)›.`,
+  }),
+  createRewriteRule({
+    cause: "index-braces",
+    pattern: buildPattern`(${NAME})\{([^{}:,]+)\}`,
+    replacement: "$1[$2]",
+    text: (_, name, key) =>
+      `To look something up, use square brackets, also for a dictionary: ‹${name}[${key}]›.`,
   }),
   createRewriteRule({
     cause: "call-without-brackets",

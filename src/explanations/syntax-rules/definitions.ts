@@ -103,7 +103,19 @@ function diagnoseDefForClass(failure: SyntaxFailure): Diagnosis | undefined {
     : undefined;
 }
 
+function diagnoseKeywordBeforeCall({ statement, masked }: SyntaxFailure): Diagnosis | undefined {
+  const [, word = "", name] = /^(def|call|run) (\w+)\(.*\)$/.exec(statement.code) ?? [];
+  return name && masked.slice(0, statement.from).includes(`def ${name}(`)
+    ? {
+        cause: "keyword-before-call",
+        text: `To call ‹${name}›, write just its name and brackets, without ‹${word}›.`,
+        edits: [replaceRange({ ...statement, to: statement.from + word.length + 1 }, "")],
+      }
+    : undefined;
+}
+
 export const DEFINITION_RULES: SyntaxRule[] = [
+  diagnoseKeywordBeforeCall,
   diagnoseDefForClass,
   createRewriteRule({
     cause: "def-without-brackets",

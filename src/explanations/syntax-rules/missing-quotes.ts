@@ -46,6 +46,11 @@ function classifyQuotes(
   });
 }
 
+function followsVariable(failure: SyntaxFailure, code: string): boolean {
+  const name = /\((\w+),$/.exec(code)?.[1];
+  return name !== undefined && isNameBound(failure, name);
+}
+
 function countOpenBrackets(code: string): number {
   const bare = code.replace(/(["']).*?\1/g, "");
   return bare.replace(/[^([{]/g, "").length - bare.replace(/[^)\]}]/g, "").length;
@@ -54,17 +59,20 @@ function countOpenBrackets(code: string): number {
 /** Offsets in `content` at which an unclosed string could end, most likely first. */
 function findStringEnds(failure: SyntaxFailure, before: string, content: string): number[] {
   const isLast = !/["']$/.test(content);
-  const closers = String.raw`(?:\s*[)\]}]){${Math.max(countOpenBrackets(before), 0)}}`;
+  const closers = String.raw`(?:[)\]}]\s*?){${Math.max(countOpenBrackets(before), 0)}}`;
   const colon = /^\s*(?:if|elif|while|for|with|case)\b/.test(before) ? ":" : "";
   const comma = failure.errorLine.isContinuation ? ",?" : "";
   const lineEnd = new RegExp(
     String.raw`${closers}(?:\.\w+\(\))*(?: as \w+)?${colon}${comma}(?:\s{2,}#.*)?$`,
   ).exec(content);
   const beforeVariable = [
-    ...content.matchAll(/(?:,| ?\+| and| or) ?([A-Za-z_]\w*)(?=\s*(?:[,+)([.*/<>-]|[=!]=)|$)/g),
+    ...content.matchAll(
+      /(?:,| ?\+| \*| and| or) ?\(?([A-Za-z_]\w*|\d+(?= [-+]))(?=\s*(?:[,+)([.*/<>=-]|!=)|$)/g,
+    ),
   ].filter(
     ({ 1: name = "" }) =>
-      isNameBound(failure, name) || /^(str|len|round|sum|max|min|int)$/.test(name),
+      isNameBound(failure, name) ||
+      /^(str|len|round|sum|max|min|int|abs|sorted|type|end|sep|\d+)$/.test(name),
   );
   const beforeNextString = isLast
     ? null
@@ -111,11 +119,15 @@ export function diagnoseMissingQuote(failure: SyntaxFailure): Diagnosis[] {
   const starts = [
     ...before
       .slice(searchFrom)
-      .matchAll(/\w\((?:f(?=[A-Z{]))?|(?:[=+]|return|(?<=^\s*for \w+ )in) ?|[[{]|[,:] ?|^\s+/g),
+      .matchAll(
+        /\w\((?:f(?=[A-Z{]))?|(?:[=+]|return|(?<=^\s*(?:for|if|elif) \w+ (?:not )?)in) ?|[[{]|[,:] ?|^\s+/g,
+      ),
   ]
     .map((match) => ({
       offset: searchFrom + match.index + match[0].length,
-      isWeak: /^[,:\s]/.test(match[0]),
+      isWeak:
+        /^[,:\s]/.test(match[0]) &&
+        !followsVariable(failure, before.slice(0, searchFrom + match.index + 1)),
     }))
     .reverse();
   return [...starts.filter((x) => !x.isWeak), ...starts.filter((x) => x.isWeak).reverse()].map(

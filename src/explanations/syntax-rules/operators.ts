@@ -208,11 +208,32 @@ export const OPERATOR_RULES: SyntaxRule[] = [
   createRewriteRule({
     cause: "leading-zero",
     message: /leading zeros/,
+    pattern: /(?<![\w.])0\d{3,}/g,
+    replacement: '"$&"',
+    text: (digits) =>
+      `A whole number can't start with ‹0›. To keep the zero, as in a phone number or PIN, make it text: ‹"${digits}"›.`,
+  }),
+  createRewriteRule({
+    cause: "spaces-in-number",
+    pattern: /(?<![\w.])\d{1,3}(?: \d{3})+\b(?=$| [-+*/])/g,
+    replacement: (digits) => digits.replaceAll(" ", "_"),
+    text: "A number can't contain spaces. Leave them out, or use underscores: ‹1_000›.",
+  }),
+  createRewriteRule({
+    cause: "leading-zero",
+    message: /leading zeros/,
     pattern: /(?<![\w.])0+(?=\d)/g,
     replacement: "",
     text: "A whole number can't start with ‹0›. Remove the leading zero. If the zero matters, as in a phone number or PIN, put the digits in quotes instead.",
   }),
   diagnoseImplicitMultiplication,
+  createRewriteRule({
+    cause: "unit-in-number",
+    pattern: /(?<=\b\d+) ?(kg|g|km|cm|mm|m|ml|mph|lbs?)$/,
+    replacement: "",
+    text: (_, unit) =>
+      `A number in Python is only digits, so it can't include ‹${unit}›. Leave the unit out here, and add it as text when you print.`,
+  }),
   diagnoseExpressionOverLines,
   createRewriteRule({
     cause: "dangling-plus",

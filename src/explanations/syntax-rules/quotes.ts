@@ -1,5 +1,5 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { replaceRange } from "@/explanations/source/source-file";
+import { insertAt, replaceRange } from "@/explanations/source/source-file";
 import { quoteCode } from "@/explanations/wording";
 import { isNameBound } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
@@ -76,7 +76,17 @@ function diagnoseUnterminatedString(failure: SyntaxFailure): Diagnosis[] {
     const text =
       "This text starts with three quotes and never ends, so it swallows the rest of the file. Close it with the same three quotes.";
     const rewrite = line.text.replace(/(("|')\2\2.*?[^"'])\2{1,2}(\)?)$/, "$1$2$2$2$3");
-    return [...proposeLines(line, cause, text, [rewrite]), { cause, text }];
+    const rest = failure.source.content.slice(failure.from);
+    const quotes = /"""|'''/.exec(rest)?.[0] ?? "";
+    const length = rest.search(
+      /\n\s*(?:print\(|return\b|[\w.]+ [-+]?= |(?:def|for|while|if) .*:\n)/,
+    );
+    const closing = `${rest.slice(0, length).includes("\n") ? "\n" : ""}${quotes}`;
+    const beforeCode =
+      length === -1
+        ? []
+        : [{ cause, text, edits: [insertAt(failure.source, failure.from + length, closing)] }];
+    return [...proposeLines(line, cause, text, [rewrite]), ...beforeCode, { cause, text }];
   }
   if (!isUnterminated(failure)) {
     return [];

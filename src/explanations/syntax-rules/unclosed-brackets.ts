@@ -72,6 +72,42 @@ function findInnerEnds(code: string, isCondition: boolean): number[] {
   );
 }
 
+/** Brackets around a sum exist to put it before a `*` or `/`, so they close in front of that. */
+function findGroupEnd(code: string, openIndex: number): number[] {
+  const isGroup = /[=*/(+-] ?$|^return $/.test(code.slice(0, openIndex));
+  const sum = new RegExp(String.raw`^\(${OPERAND}(?: ?[-+] ?${OPERAND})+(?= ?[*/])`).exec(
+    code.slice(openIndex),
+  );
+  return isGroup && sum ? [openIndex + sum[0].length] : [];
+}
+
+/** In a literal with one row on each line, the unclosed row takes the literal's own closing bracket. */
+export function diagnoseUnclosedRow(failure: SyntaxFailure): Diagnosis | undefined {
+  const { source, masked, lines } = failure;
+  const first =
+    lines[getLineNumber(source, scanBrackets(masked).openOffsets.at(-1) ?? masked.length) - 1];
+  const rows =
+    first && /[([{]$/.test(first.code)
+      ? lines.slice(first.line, findLastLine(failure, first).line)
+      : [];
+  const row = rows.find(
+    ({ code, indent, line }) =>
+      scanBrackets(code).openOffsets.length === 1 &&
+      !/[([{]$/.test(code) &&
+      (lines[line]?.indent.length ?? 0) <= indent.length,
+  );
+  const opener = row?.code[scanBrackets(row.code).openOffsets[0] ?? 0] ?? "";
+  return (
+    row && {
+      cause: "unclosed-bracket",
+      text: `The bracket ‹${opener}› on line ${row.line} is never closed. Add the missing closing ‹${CLOSER_BY_OPENER[opener]}› at the end of that row.`,
+      edits: [
+        insertAt(source, row.to - (row.code.endsWith(",") ? 1 : 0), CLOSER_BY_OPENER[opener] ?? ""),
+      ],
+    }
+  );
+}
+
 export function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
   const { source, masked, lines, errorLine } = failure;
   const { openOffsets, strayOffset } = scanBrackets(masked);
@@ -107,7 +143,12 @@ export function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
       : /(?<=^with .*) as /
   ).exec(first.code)?.index;
   const innerEnds =
-    opener === "(" && !first.code.startsWith("def ") ? findInnerEnds(first.code, isHeader) : [];
+    opener === "(" && !first.code.startsWith("def ")
+      ? [
+          ...findGroupEnd(first.code, innermostOffset - first.from),
+          ...findInnerEnds(first.code, isHeader),
+        ]
+      : [];
   const isBlockLayout = last !== first && /[([{]$/.test(first.code) && !/^[)\]}]/.test(last.code);
   const lastLineEnd = source.content.indexOf("\n", last.to);
   const edits = [
