@@ -1,4 +1,5 @@
-import { z } from "zod";
+// A namespace import lets esbuild leave the unused parts of Zod out of the page.
+import * as z from "zod";
 
 export const DEFAULT_CPU_TIMEOUT_MS = 30_000;
 
@@ -13,7 +14,7 @@ const runRequestSchema = z.object({
   isTraced: z.boolean(),
 });
 
-export const failureSchema = z.object({
+const failureSchema = z.object({
   errorType: z.string(),
   errorMessage: z.string(),
   errorFile: z.string().nullable(),
@@ -46,7 +47,7 @@ export const runEventSchema = z.discriminatedUnion("type", [
   }),
 ]);
 
-export const syntaxProblemSchema = z.object({
+const syntaxProblemSchema = z.object({
   message: z.string(),
   line: z.number(),
   column: z.number(),

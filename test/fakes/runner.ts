@@ -24,14 +24,14 @@ export type ScriptStep =
     }
   | { event: "done"; result?: Partial<RunResult> };
 
-export interface RecordedRun {
+interface RecordedRun {
   files: ProgramFile[];
   entry: string;
   options: RunOptions;
 }
 
 /** A script without a `done` step stays active until `stop` or `playSteps` ends it. */
-export type Script = ScriptStep[] | ((run: RecordedRun) => ScriptStep[]);
+type Script = ScriptStep[] | ((run: RecordedRun) => ScriptStep[]);
 
 type SyntaxChecker = (source: string) => SyntaxProblem | null;
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { runEventSchema, syntaxResultSchema, type RunRequest } from "@/runner/page-protocol";
 
 export type InputChannelName = "shared-buffer" | "jspi" | "replay";

@@ -34,7 +34,7 @@ export interface StreamOperations {
   msync?: unknown;
 }
 
-export interface FileSystem {
+interface FileSystem {
   root: FileNode | null;
   streams: (FileStream | null)[];
   devices: object;
