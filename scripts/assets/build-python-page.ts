@@ -23,7 +23,7 @@ export async function buildPythonPage(): Promise<void> {
     logLevel: "error",
   });
   const elements = [
-    embedFile("worker", gzipSync(workerScript)),
+    embedFile("worker", Buffer.from(workerScript)),
     embedFile("wasm", await readCachedBuild("wasm", [wasm], async () => gzipSync(wasm))),
     `<script>${await bundleScript("webview/python/page/main.ts")}</script>`,
     embedFile("library", await buildPythonLibrary()),

@@ -66,7 +66,4 @@ function handleAppMessage(message: AppMessage): void {
 listenToApp((message) => handleAppMessage(appMessageSchema.parse(message)));
 const documentParsed = new Promise((resolve) => addEventListener("DOMContentLoaded", resolve));
 void documentParsed.then(() => send({ type: "listening" }));
-loadRuntimeAssets(documentParsed).then(
-  (assets) => pool.start(assets),
-  () => send({ type: "loadFailed" }),
-);
+pool.start(loadRuntimeAssets(documentParsed));

@@ -16,22 +16,20 @@ function takeEmbeddedBytes(elementId: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(toByteArray(element.textContent));
 }
 
-function decompressEmbeddedFile(elementId: string, contentType: string): Response {
-  const stream = new Response(takeEmbeddedBytes(elementId)).body;
-  return new Response(stream?.pipeThrough(new DecompressionStream("gzip")), {
-    headers: { "Content-Type": contentType },
+function compileEmbeddedWasm(): Promise<WebAssembly.Module> {
+  const compressed = new Response(takeEmbeddedBytes("wasm")).body;
+  const response = new Response(compressed?.pipeThrough(new DecompressionStream("gzip")), {
+    headers: { "Content-Type": "application/wasm" },
   });
+  return WebAssembly.compileStreaming(response);
 }
 
-/** The library follows this script in the page, so compilation overlaps with its parsing. */
-export async function loadRuntimeAssets(documentParsed: Promise<unknown>): Promise<RuntimeAssets> {
-  const wasmModule = WebAssembly.compileStreaming(
-    decompressEmbeddedFile("wasm", "application/wasm"),
-  );
-  const workerScript = await decompressEmbeddedFile("worker", "text/javascript").blob();
+/** Each promise's work is deferred, so that the first worker starts while the page does it. */
+export function loadRuntimeAssets(documentParsed: Promise<unknown>): RuntimeAssets {
+  const workerScript = new Blob([takeEmbeddedBytes("worker")], { type: "text/javascript" });
   return {
     workerUrl: URL.createObjectURL(workerScript),
-    wasmModule,
+    wasmModule: Promise.resolve().then(compileEmbeddedWasm),
     library: documentParsed.then(() => takeEmbeddedBytes("library")),
   };
 }
