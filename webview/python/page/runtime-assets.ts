@@ -24,7 +24,10 @@ function compileEmbeddedWasm(): Promise<WebAssembly.Module> {
   return WebAssembly.compileStreaming(response);
 }
 
-/** Each promise's work is deferred, so that the first worker starts while the page does it. */
+/**
+ * Returns at once, so that the first worker starts while the page prepares the rest. The library
+ * follows this script in the page, and exists only when `documentParsed` has resolved.
+ */
 export function loadRuntimeAssets(documentParsed: Promise<unknown>): RuntimeAssets {
   const workerScript = new Blob([takeEmbeddedBytes("worker")], { type: "text/javascript" });
   return {

@@ -63,10 +63,9 @@ export class Interpreter {
           imports.env,
           Interpreter.createImports(imports.env, boot, () => interpreter),
         );
-        WebAssembly.instantiate(boot.wasmModule, imports).then(
-          (instance) => onInstance(instance, boot.wasmModule),
-          reportError,
-        );
+        WebAssembly.instantiate(boot.wasmModule, imports)
+          .then((instance) => onInstance(instance, boot.wasmModule))
+          .catch(reportError);
       },
     });
     const interpreter: Interpreter = new Interpreter(module, boot);
