@@ -14,7 +14,11 @@ function createDocument(id: string, content: string) {
 
 async function startSession(document = createDocument("main", "a")) {
   const checkSyntax = vi.fn().mockResolvedValue(null);
-  const session = createEditorSession({ checkSyntax, onSizeLimitReached() {} });
+  const session = createEditorSession({
+    checkSyntax,
+    mustRenewFocus: () => false,
+    onSizeLimitReached() {},
+  });
   const page = createFakeEditorPage();
   async function loadPage() {
     page.load({

@@ -50,6 +50,8 @@ export interface EditorSession {
 
 interface EditorSessionOptions {
   checkSyntax: PythonRunner["checkSyntax"];
+  /** True when the page must lose focus before focusing it opens the keyboard. */
+  mustRenewFocus: () => boolean;
   onSizeLimitReached: () => void;
 }
 
@@ -84,13 +86,20 @@ export function createEditorSession(options: EditorSessionOptions): EditorSessio
     }
   }
 
+  function requestFocus(): void {
+    if (options.mustRenewFocus()) {
+      sendMessage({ type: "command", command: "blur" });
+    }
+    host?.requestFocus();
+  }
+
   function sendInput(input: EditorInput): void {
     if (state.getState().status === "loading") {
       pendingInputs.push(input);
       return;
     }
     if (needsFocus(input)) {
-      host?.requestFocus();
+      requestFocus();
     }
     sendMessage(input);
   }

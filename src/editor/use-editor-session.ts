@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { AppState, Platform, useWindowDimensions } from "react-native";
-import { KeyboardEvents } from "react-native-keyboard-controller";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { showToast } from "@/components/ui/toast-store";
 import { usePreferences } from "@/preferences/preferences-store";
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from "@/projects/file-rules";
@@ -17,6 +17,8 @@ export function useEditorSession(document: EditorDocument): EditorSession {
   const [session] = useState(() =>
     createEditorSession({
       checkSyntax: (source) => services.runner.checkSyntax(source),
+      // Android's Back hides the keyboard but keeps focus, and focusing again would not reopen it.
+      mustRenewFocus: () => Platform.OS === "android" && !KeyboardController.isVisible(),
       onSizeLimitReached: () => showToast(FILE_TOO_LARGE_MESSAGE, "error"),
     }),
   );
@@ -42,16 +44,6 @@ export function useEditorSession(document: EditorDocument): EditorSession {
     });
     return () => subscription.remove();
   }, [session, services]);
-
-  // Android's Back hides the keyboard but keeps focus, and focusing again would not reopen it.
-  useEffect(() => {
-    const subscription = KeyboardEvents.addListener("keyboardDidHide", () => {
-      if (Platform.OS === "android") {
-        session.sendInput({ type: "command", command: "blur" });
-      }
-    });
-    return () => subscription.remove();
-  }, [session]);
 
   return session;
 }
