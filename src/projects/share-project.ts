@@ -13,7 +13,9 @@ function showShareFailure(fileName: string): void {
 
 /** Opens the system share sheet, and shows a toast if that fails. */
 export function shareFile(services: Services, file: OutgoingFile): Promise<void> {
-  return services.fileTransfer.shareFile(file).catch(() => showShareFailure(file.fileName));
+  // A program can give a data file any name, and Android's file URIs reject some characters.
+  const portableFile = { ...file, fileName: toPortableName(file.fileName) };
+  return services.fileTransfer.shareFile(portableFile).catch(() => showShareFailure(file.fileName));
 }
 
 export function shareSourceFile(services: Services, file: ProgramFile): Promise<void> {

@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { CodeText } from "@/components/ui/code-text";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { colors, sizes, tints } from "@/styles/tokens";
 import type { StepDescription } from "./describe-step";
 
@@ -21,9 +22,9 @@ const ICONS: Record<StepDescription["tone"], { icon: LucideIcon; color: string }
 
 export function StepSummary({ description }: { description: StepDescription }): ReactNode {
   const { tone, sentence, exceptionText } = description;
+  useAnnouncement([sentence, exceptionText].filter(Boolean).join(" "));
   return (
     <View
-      aria-live="polite"
       style={[
         styles.summary,
         tone === "error" && styles.error,
