@@ -11,7 +11,8 @@ const CONTENT_SECURITY_POLICY =
 
 function embedFile(elementId: string, bytes: Uint8Array): string {
   const base64 = Buffer.from(bytes).toString("base64");
-  return `<script type="application/octet-stream" id="${elementId}">${base64}</script>`;
+  return `<script type="application/octet-stream" id="${elementId}">${base64}</script>
+<script>dispatchEvent(new Event("parsed:${elementId}"))</script>`;
 }
 
 export async function buildPythonPage(): Promise<void> {
@@ -24,8 +25,8 @@ export async function buildPythonPage(): Promise<void> {
   });
   const elements = [
     embedFile("worker", Buffer.from(workerScript)),
-    embedFile("wasm", await readCachedBuild("wasm", [wasm], async () => gzipSync(wasm))),
     `<script>${await bundleScript("webview/python/page/main.ts")}</script>`,
+    embedFile("wasm", await readCachedBuild("wasm", [wasm], async () => gzipSync(wasm))),
     embedFile("library", await buildPythonLibrary()),
   ];
   const html = renderHtmlPage({
@@ -33,7 +34,7 @@ export async function buildPythonPage(): Promise<void> {
     contentSecurityPolicy: CONTENT_SECURITY_POLICY,
     style: "",
     body: elements.join(""),
-    // The page's script is among the elements, where it runs before the library is parsed.
+    // The page's script is among the elements, where it runs before the large files are parsed.
     script: "",
   });
   await writeFileAtomically(PYTHON_PAGE_PATH, html);

@@ -6,8 +6,6 @@ export type InputChannelName = "shared-buffer" | "jspi" | "replay";
 export interface BootMessage {
   type: "boot";
   wasmModule: WebAssembly.Module;
-  /** The zip archive of compiled Python modules. */
-  library: Uint8Array;
   /** Null for the first worker, which makes the snapshot. */
   snapshot: Uint8Array | null;
   channelName: InputChannelName;
@@ -15,6 +13,8 @@ export interface BootMessage {
 
 export type WorkerCommand =
   | BootMessage
+  /** The zip archive of compiled Python modules. It follows `boot`, which can begin without it. */
+  | { type: "library"; library: Uint8Array }
   | { type: "run"; request: RunRequest; lineBuffer: SharedArrayBuffer | null }
   | { type: "preload" }
   | { type: "input"; line: string | null }

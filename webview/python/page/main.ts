@@ -64,6 +64,5 @@ function handleAppMessage(message: AppMessage): void {
 }
 
 listenToApp((message) => handleAppMessage(appMessageSchema.parse(message)));
-const documentParsed = new Promise((resolve) => addEventListener("DOMContentLoaded", resolve));
-void documentParsed.then(() => send({ type: "listening" }));
-pool.start(loadRuntimeAssets(documentParsed));
+addEventListener("DOMContentLoaded", () => send({ type: "listening" }));
+pool.start(loadRuntimeAssets());

@@ -16,23 +16,26 @@ function takeEmbeddedBytes(elementId: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(toByteArray(element.textContent));
 }
 
-function compileEmbeddedWasm(): Promise<WebAssembly.Module> {
-  const compressed = new Response(takeEmbeddedBytes("wasm")).body;
+/** The page dispatches `parsed:ID` after each embedded file. */
+async function waitForEmbeddedBytes(elementId: string): Promise<Uint8Array<ArrayBuffer>> {
+  await new Promise((resolve) => addEventListener(`parsed:${elementId}`, resolve));
+  return takeEmbeddedBytes(elementId);
+}
+
+async function compileEmbeddedWasm(): Promise<WebAssembly.Module> {
+  const compressed = new Response(await waitForEmbeddedBytes("wasm")).body;
   const response = new Response(compressed?.pipeThrough(new DecompressionStream("gzip")), {
     headers: { "Content-Type": "application/wasm" },
   });
   return WebAssembly.compileStreaming(response);
 }
 
-/**
- * Returns at once, so that the first worker starts while the page prepares the rest. The library
- * follows this script in the page, and exists only when `documentParsed` has resolved.
- */
-export function loadRuntimeAssets(documentParsed: Promise<unknown>): RuntimeAssets {
+/** The large files follow this script, so the first worker starts while they are parsed. */
+export function loadRuntimeAssets(): RuntimeAssets {
   const workerScript = new Blob([takeEmbeddedBytes("worker")], { type: "text/javascript" });
   return {
     workerUrl: URL.createObjectURL(workerScript),
-    wasmModule: Promise.resolve().then(compileEmbeddedWasm),
-    library: documentParsed.then(() => takeEmbeddedBytes("library")),
+    wasmModule: compileEmbeddedWasm(),
+    library: waitForEmbeddedBytes("library"),
   };
 }

@@ -112,9 +112,12 @@ export class WorkerPool {
       worker.postMessage({
         type: "boot",
         wasmModule: await assets.wasmModule,
-        library: await assets.library,
         snapshot: bytes,
         channelName: this.options.channelName,
+      } satisfies WorkerCommand);
+      worker.postMessage({
+        type: "library",
+        library: await assets.library,
       } satisfies WorkerCommand);
     } catch {
       this.failLoading();

@@ -44,12 +44,13 @@ export class Interpreter {
   private constructor(
     readonly module: EmscriptenModule,
     private readonly boot: BootMessage,
+    private readonly library: Uint8Array,
   ) {
     this.terminal = new Terminal(module, SILENT_HOST);
     this.heapLimit = new HeapLimit(module);
   }
 
-  static async create(boot: BootMessage): Promise<Interpreter> {
+  static async create(boot: BootMessage, library: Promise<Uint8Array>): Promise<Interpreter> {
     const module = await createPyodideModule<ModuleSettings, EmscriptenModule>({
       API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
       noInitialRun: true,
@@ -68,7 +69,7 @@ export class Interpreter {
           .catch(reportError);
       },
     });
-    const interpreter: Interpreter = new Interpreter(module, boot);
+    const interpreter: Interpreter = new Interpreter(module, boot, await library);
     await interpreter.initialize();
     return interpreter;
   }
@@ -119,7 +120,7 @@ export class Interpreter {
   /** Connects `host` to a new file system with an empty project directory. */
   attachHost(host: ProgramHost): void {
     this.terminal = new Terminal(this.module, host);
-    rebuildFileSystem(this.module, this.boot.library, this.terminal);
+    rebuildFileSystem(this.module, this.library, this.terminal);
   }
 
   /** Resolves with the uncaught exception's description, or with null. */

@@ -58,7 +58,10 @@ async function handleCommand(
 
 async function bootInterpreter(boot: BootMessage): Promise<void> {
   installRecordedSources();
-  const interpreter = await Interpreter.create(boot);
+  const library = new Promise<Uint8Array>((resolve) => {
+    self.onmessage = (event: MessageEvent<{ library: Uint8Array }>) => resolve(event.data.library);
+  });
+  const interpreter = await Interpreter.create(boot, library);
   self.onmessage = (event: MessageEvent<WorkerCommand>) => {
     handleCommand(interpreter, boot, event.data).catch(reportError);
   };
