@@ -97,6 +97,8 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
         enablePanDownToClose
         handleComponent={SheetHandle}
         onClose={() => removeSheet(sheetId)}
+        // Otherwise the sheet extends below the window, and a focused field can scroll that into view.
+        overDragResistanceFactor={0}
         topInset={insets.top + spacing[8]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
