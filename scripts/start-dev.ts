@@ -17,6 +17,10 @@ console.log(`Phone (dev client): http://${getLanAddress()}:${port}\n`);
 void runExpo({
   arguments: ["start", "--dev-client", "--port", port],
   projectDirectory: DEV_DIRECTORY,
-  // Without a terminal nobody can open React Native DevTools, which the CLI would download.
-  environment: process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: "1" },
+  environment: {
+    // Metro cannot serve a lazily imported module, such as Sentry, from outside dev/.
+    EXPO_NO_METRO_LAZY: "1",
+    // Without a terminal nobody can open React Native DevTools, which the CLI would download.
+    ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: "1" }),
+  },
 });

@@ -44,11 +44,7 @@ function getOutcome(result: BillingResult<Purchase>): PurchaseOutcome {
   return result.value.pro ? "owned" : "notOwned";
 }
 
-function createPurchases({
-  billing,
-  entitlement,
-  flushStorage,
-}: PurchasesOptions): Purchases {
+function createPurchases({ billing, entitlement, flushStorage }: PurchasesOptions): Purchases {
   const pendingAction = createStore<PurchaseAction | null>(() => null);
   let cachedAnswerCount = 0;
 
