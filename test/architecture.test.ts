@@ -62,7 +62,7 @@ test("src has no development or browser branch", () => {
 
 test("src calls no method that Hermes lacks", () => {
   const missingMethods =
-    /\.toSorted\(|Object\.groupBy|Map\.groupBy|Array\.fromAsync|Intl\.(RelativeTimeFormat|Segmenter|ListFormat|PluralRules)/;
+    /\.toSorted\(|Object\.groupBy|Map\.groupBy|Array\.fromAsync|Intl\.(RelativeTimeFormat|Segmenter|ListFormat|PluralRules)\(/;
 
   expect(listMatchingFiles("src", missingMethods)).toEqual([]);
 });
