@@ -1,7 +1,9 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useServices } from "@/services/services-context";
 import { isRunActive } from "./run-session";
 import { getRunStore } from "./run-store";
@@ -19,5 +21,10 @@ export function RunButton({ sessionId, onRun }: RunButtonProps): ReactNode {
   const action = isActive
     ? { label: "Stop", icon: Square, onPress: runs.stop }
     : { label: "Run", icon: Play, onPress: onRun };
-  return <Button {...action} size="compact" isIconFilled />;
+  return (
+    <View>
+      <Button {...action} size="compact" isIconFilled />
+      {isActive && <DoubleTapGuard />}
+    </View>
+  );
 }

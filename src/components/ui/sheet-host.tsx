@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { colors, radii, sizes, spacing } from "@/styles/tokens";
+import { DoubleTapGuard } from "./double-tap-guard";
 import { IconButton } from "./icon-button";
 import { closeSheet, removeSheet, type SheetRequest, sheetStore } from "./sheet-store";
 import { Text } from "./text";
@@ -116,6 +117,7 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      <DoubleTapGuard />
     </View>
   );
 }
@@ -158,5 +160,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing[12],
     marginBottom: spacing[4],
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
