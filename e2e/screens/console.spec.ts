@@ -51,6 +51,22 @@ test("colours and long lines", async ({ page }) => {
   await inspectScreen(page, "console-stopped");
 });
 
+test("a traceback wider than its card, and a toast", async ({ page }) => {
+  await runNewProject(
+    page,
+    'print("The grand total of the whole shopping list is", totl, "pounds")',
+  );
+  await expect(getRunStatus(page)).toHaveText(/^Error/);
+
+  const rows = (await getButton(page, /^Traceback/).innerText()).split("\n");
+  const caretRowIndex = rows.findIndex((row) => row.includes("^^^^"));
+  expect(rows[caretRowIndex].indexOf("^")).toBe(rows[caretRowIndex - 1].indexOf("totl"));
+  expect(rows[caretRowIndex - 1].length).toBeLessThanOrEqual(42);
+
+  await getButton(page, "Copy").click();
+  await inspectScreen(page, "console-wide-traceback");
+});
+
 test("starting, and no output", async ({ page }) => {
   const heldRoutes = [];
   await page.route(/python.*\.html/, (route) => heldRoutes.push(route));

@@ -68,7 +68,7 @@ export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
         ) : (
           <ConsoleOutput
             sessionId={projectId}
-            onGoToLine={(location) => returnToEditor(projectId, location)}
+            onGoToLine={(location) => returnToEditor(services, projectId, location)}
             onApplyFix={(fix) => applyFixToProject(services, projectId, fix)}
           />
         )}

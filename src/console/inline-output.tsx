@@ -40,8 +40,7 @@ export function InlineOutput({ sessionId, ...errorActions }: InlineOutputProps):
 const styles = StyleSheet.create(({ colors, spacing }) => ({
   output: {
     paddingHorizontal: spacing[16],
-    paddingTop: spacing[12],
-    paddingBottom: spacing[6],
+    paddingVertical: spacing[12],
     backgroundColor: colors.sunken,
   },
 }));

@@ -1,15 +1,10 @@
 import { memo, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "@/components/ui/text";
 import { joinLines } from "./output/console-line";
-import {
-  hasSameLines,
-  type OutputBlock,
-  type SourceLocation,
-  splitIntoFrames,
-} from "./output/output-blocks";
+import { hasSameLines, type OutputBlock, type SourceLocation } from "./output/output-blocks";
 import { OutputText } from "./output-text";
+import { TracebackView } from "./traceback-view";
 
 interface OutputBlockViewProps {
   block: OutputBlock;
@@ -21,29 +16,10 @@ function UnmemoizedBlockView({ block, fontSize, onGoToLine }: OutputBlockViewPro
   if (block.kind === "system") {
     return <SystemLine text={joinLines(block.lines)} />;
   }
-  const frames = splitIntoFrames(block.lines);
-  if (frames.length === 0) {
-    return <OutputText lines={block.lines} fontSize={fontSize} isSelectable />;
+  if (block.lines.some((line) => line.fileName !== null)) {
+    return <TracebackView lines={block.lines} fontSize={fontSize} onGoToLine={onGoToLine} />;
   }
-  return (
-    <View style={styles.traceback}>
-      {onGoToLine === undefined && (
-        <OutputText lines={block.lines} fontSize={fontSize} isSelectable />
-      )}
-      {onGoToLine !== undefined &&
-        frames.map(({ location, lines }, index) => (
-          <Pressable
-            key={index}
-            role="button"
-            accessibilityHint={`Opens line ${location.line} of ${location.fileName}`}
-            onPress={() => onGoToLine(location)}
-            style={({ pressed }) => pressed && styles.pressed}
-          >
-            <OutputText lines={lines} fontSize={fontSize} />
-          </Pressable>
-        ))}
-    </View>
-  );
+  return <OutputText lines={block.lines} fontSize={fontSize} isSelectable />;
 }
 
 export const OutputBlockView = memo(
@@ -62,14 +38,6 @@ export function SystemLine({ text }: { text: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ colors, radii, spacing }) => ({
-  traceback: {
-    marginVertical: spacing[4],
-    paddingVertical: spacing[8],
-    paddingHorizontal: spacing[12],
-    borderRadius: radii.card,
-    backgroundColor: colors.errorSurface,
-  },
-  pressed: { opacity: 0.6 },
+const styles = StyleSheet.create(({ spacing }) => ({
   systemLine: { paddingVertical: spacing[6] },
 }));

@@ -22,8 +22,8 @@ function getSpanStyle({ stream, style }: OutputSpan): TextStyle {
   };
 }
 
-function renderLine(line: ConsoleLine): ReactNode {
-  if (line.fileName !== null) {
+function renderLine(line: ConsoleLine, hasLinks: boolean): ReactNode {
+  if (hasLinks && line.fileName !== null) {
     const link = line.text.trimStart();
     return (
       <>
@@ -47,10 +47,17 @@ interface OutputTextProps {
   lines: ConsoleLine[];
   fontSize: number;
   isSelectable?: boolean;
+  /** Underlines the lines that name a project location. */
+  hasLinks?: boolean;
 }
 
 /** `lines` are of one block, so they share their default colour. */
-export function OutputText({ lines, fontSize, isSelectable = false }: OutputTextProps): ReactNode {
+export function OutputText({
+  lines,
+  fontSize,
+  isSelectable = false,
+  hasLinks = false,
+}: OutputTextProps): ReactNode {
   const color =
     lines[0]?.stream === "stdin" ? colors.text : STREAM_COLORS[lines[0]?.stream ?? "stdout"];
   // A text view gives no height to an empty last line.
@@ -65,7 +72,7 @@ export function OutputText({ lines, fontSize, isSelectable = false }: OutputText
       {lines.map((line, index) => (
         <Fragment key={line.id}>
           {index > 0 && "\n"}
-          {renderLine(line)}
+          {renderLine(line, hasLinks)}
         </Fragment>
       ))}
       {lastLineFiller}

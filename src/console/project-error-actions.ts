@@ -1,13 +1,28 @@
 import { router } from "expo-router";
+import { showToast } from "@/components/ui/toast-store";
 import { applyFix, type Fix } from "@/explanations/fix";
+import type { SourceFile } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
 import type { Services } from "@/services/services";
 import type { SourceLocation } from "./output/output-blocks";
 
 let requestCount = 0;
 
+function findFile(services: Services, projectId: string, fileName: string): SourceFile | undefined {
+  const project = getProjectStore(services).getProject(projectId);
+  return project?.files.find((file) => file.fileName === fileName);
+}
+
 /** Opens the project's Editor at `location`, reusing the one below the Console. */
-export function returnToEditor(projectId: string, { fileName, line }: SourceLocation): void {
+export function returnToEditor(
+  services: Services,
+  projectId: string,
+  { fileName, line }: SourceLocation,
+): void {
+  if (findFile(services, projectId, fileName) === undefined) {
+    showToast(`${fileName} has been renamed or deleted since this run.`, "info");
+    return;
+  }
   // A new `request` makes the Editor move again when the same line is requested twice.
   requestCount += 1;
   router.dismissTo({
@@ -18,14 +33,11 @@ export function returnToEditor(projectId: string, { fileName, line }: SourceLoca
 
 /** Returns false when the file or the line has changed since the run. */
 export function applyFixToProject(services: Services, projectId: string, fix: Fix): boolean {
-  const projects = getProjectStore(services);
-  const file = projects
-    .getProject(projectId)
-    ?.files.find(({ fileName }) => fileName === fix.fileName);
+  const file = findFile(services, projectId, fix.fileName);
   const fixedContent = file ? applyFix(fix, file.content) : null;
   return (
     file !== undefined &&
     fixedContent !== null &&
-    projects.editFile(projectId, file.id, fixedContent).isOk
+    getProjectStore(services).editFile(projectId, file.id, fixedContent).isOk
   );
 }

@@ -66,6 +66,7 @@ export function PromptLine({
           autoFocus={isAwaitingInput}
           disableFullscreenUI
           enterKeyHint="send"
+          placeholder="Type here"
           secureTextEntry={isSecret}
           submitBehavior="submit"
           value={text}

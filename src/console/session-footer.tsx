@@ -21,6 +21,13 @@ interface SessionFooterProps extends ErrorActions {
   fontSize: number;
 }
 
+/** `sys.exit(2)` fails without writing anything, whereas `sys.exit("text")` writes its text. */
+function findExitCode(result: RunSession["result"]): string | null {
+  const isExitCode =
+    result?.errorType === "SystemExit" && /^-?\d+$/.test(result.errorMessage ?? "");
+  return isExitCode ? result.errorMessage : null;
+}
+
 /** What follows a session's lines: the drawing, the input field, the status and the explanation. */
 export function SessionFooter({
   session,
@@ -30,6 +37,7 @@ export function SessionFooter({
   const { status, lines, drawing, inputRequest, files, result } = session;
   const unfinishedLine = lines.at(-1);
   const hasOutput = lines.length > 1 || unfinishedLine?.text !== "" || drawing !== null;
+  const exitCode = findExitCode(result);
   return (
     <View>
       {drawing !== null && (
@@ -47,6 +55,9 @@ export function SessionFooter({
       )}
       {status === "finished" && !hasOutput && (
         <SystemLine text="No output. Use print() to show something here." />
+      )}
+      {exitCode !== null && (
+        <SystemLine text={`Your program ended itself with exit code ${exitCode}.`} />
       )}
       <StatusLine status={status} result={result} />
       {result !== null && <ExplanationCard files={files} result={result} {...errorActions} />}

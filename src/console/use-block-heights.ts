@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { getCharacterWidth } from "@/styles/code-text-style";
 import { CODE_LINE_HEIGHT_RATIO, spacing } from "@/styles/tokens";
 import type { OutputBlock } from "./output/output-blocks";
-
-/** The advance width of JetBrains Mono, relative to its size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 
 interface Measurement {
   estimatedHeight: number;
@@ -22,7 +20,7 @@ export function useBlockHeights(blocks: OutputBlock[], fontSize: number): BlockH
   // Keyed by a block's first line, so that a dropped block's entry is collected.
   const [measurements] = useState(() => new WeakMap<object, Measurement>());
   const lineHeight = Math.round(fontSize * CODE_LINE_HEIGHT_RATIO) * fontScale;
-  const characterWidth = fontSize * fontScale * CHARACTER_WIDTH_RATIO;
+  const characterWidth = getCharacterWidth(fontSize * fontScale);
   const columnCount = Math.max(Math.floor((width - 2 * spacing[16]) / characterWidth), 1);
 
   function estimateHeight({ lines }: OutputBlock): number {

@@ -28,8 +28,8 @@ export interface ConsoleLine {
   isContinuation: boolean;
 }
 
-// A standard library frame has a directory in its path, so it does not match.
-const TRACEBACK_LOCATION = /^[\s|]*File "(\w+\.py)", line (\d+)/;
+// The `traceback` module prints the project's directory. A standard library frame has another one.
+const TRACEBACK_LOCATION = /^[\s|]*File "(?:\/project\/)?(\w+\.py)", line (\d+)/;
 
 export function createEmptyLine(id: number, isContinuation = false): ConsoleLine {
   return { id, stream: "stdout", text: "", spans: [], fileName: null, line: null, isContinuation };
@@ -41,6 +41,14 @@ export function replaceSpans(line: ConsoleLine, spans: OutputSpan[]): ConsoleLin
   const location = stream === "stderr" ? TRACEBACK_LOCATION.exec(text) : null;
   const fileName = location?.[1] ?? null;
   return { ...line, stream, text, spans, fileName, line: location && Number(location[2]) };
+}
+
+export function createErrorLines(stderr: string): ConsoleLine[] {
+  return stderr
+    .split("\n")
+    .map((text, id) =>
+      replaceSpans(createEmptyLine(id), [{ text, stream: "stderr", style: null }]),
+    );
 }
 
 /** Merges neighbours that look alike, so that a line written piece by piece stays one span. */

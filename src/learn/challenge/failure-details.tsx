@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
-import { CodeText } from "@/components/ui/code-text";
 import { Text } from "@/components/ui/text";
+import { createErrorLines } from "@/console/output/console-line";
+import { TracebackView } from "@/console/traceback-view";
+import { fontSizes } from "@/styles/tokens";
 import { TEST_TIMEOUT_MS, type TestResult } from "./check-challenge";
 import { describeDifference, findFirstDifference, splitOutputLines } from "./compare-output";
 import { ValueBox, ValueBoxes } from "./value-boxes";
@@ -63,9 +65,11 @@ export function FailureDetails({ result, onGoToLine, children }: FailureDetailsP
         )}
       </ValueBoxes>
       {verdict === "error" && (
-        <CodeText tone="error" style={styles.error}>
-          {getErrorText(result)}
-        </CodeText>
+        <TracebackView
+          lines={createErrorLines(getErrorText(result))}
+          fontSize={fontSizes.meta}
+          onGoToLine={({ line }) => onGoToLine(line)}
+        />
       )}
       {verdict === "error" && errorLine !== null && (
         <Button
@@ -81,8 +85,7 @@ export function FailureDetails({ result, onGoToLine, children }: FailureDetailsP
   );
 }
 
-const styles = StyleSheet.create(({ colors, radii, spacing }) => ({
+const styles = StyleSheet.create(({ spacing }) => ({
   details: { gap: spacing[8], paddingHorizontal: spacing[12], paddingBottom: spacing[12] },
-  error: { padding: spacing[12], borderRadius: radii.card, backgroundColor: colors.errorSurface },
   lineButton: { alignSelf: "flex-start" },
 }));
