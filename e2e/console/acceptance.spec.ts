@@ -8,6 +8,7 @@ import {
 } from "../editor/editor-actions";
 import { test } from "../fixtures";
 import { getButton } from "../get-button";
+import { inspectScreen } from "../screens/inspect-screen";
 import { answerPrompt, getOutput, getRunStatus, runNewProject } from "./console-actions";
 
 test("acceptance check 2: a typed program runs and finishes", async ({ page }) => {
@@ -56,6 +57,7 @@ test("acceptance check 10: an endless loop times out and the Editor responds", a
   await runNewProject(page, "while True: pass");
 
   await expect(getRunStatus(page)).toHaveText(/^Timed out · 3\d\.\d s$/, { timeout: 90_000 });
+  await inspectScreen(page, "console-timed-out");
   await getButton(page, "Go back").click();
   await setCode(page, "x = 1");
   await typeCode(page, "2");

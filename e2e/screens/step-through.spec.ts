@@ -57,6 +57,9 @@ class Bill:
   await getButton(page, /^items is /).click();
   await expect(page.getByLabel("'soup' is 6.5, float")).toBeVisible();
   await expect(page.getByTestId("step-output")).toHaveText("People? 0");
+  const outerValueBox = await page.getByText("22.55").boundingBox();
+  const nestedValueBox = await page.getByText("14", { exact: true }).boundingBox();
+  expect(nestedValueBox.x).toBeCloseTo(outerValueBox.x, 0);
   await inspectScreen(page, "step-through-call");
   await page.getByRole("radio", { name: "main.py, line 5" }).click();
   await expect(page.getByTestId("current-line")).toContainText("bill.split(people)");

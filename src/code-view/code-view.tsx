@@ -1,8 +1,11 @@
-import { useMemo, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CodeLine } from "./code-line";
 import { highlightPython } from "./highlight-python";
+
+/** About one screen. The other lines follow in an interruptible render. */
+const FIRST_RENDER_LINE_COUNT = 30;
 
 interface CodeViewProps {
   code: string;
@@ -20,10 +23,11 @@ export function CodeView({
   fontSize,
 }: CodeViewProps): ReactNode {
   const lines = useMemo(() => highlightPython(code.replace(/\n$/, "")), [code]);
+  const lineCount = useDeferredValue(lines.length, FIRST_RENDER_LINE_COUNT);
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>
       <View style={styles.lines}>
-        {lines.map((tokens, index) => (
+        {lines.slice(0, lineCount).map((tokens, index) => (
           <CodeLine
             key={index}
             tokens={tokens}

@@ -11,12 +11,12 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { LiveText } from "@/components/ui/live-text";
 import { themedInputProps, verbatimInputProps } from "@/components/ui/text-input-props";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { revertSmartPunctuation } from "@/console/smart-punctuation";
 import { codeFontStyle } from "@/styles/code-text-style";
 import { colors } from "@/styles/tokens";
 import type { SearchCommand, SearchMatches } from "./editor-messages";
 import type { EditorSession } from "./editor-session";
-import { useIsLandscape } from "./use-is-landscape";
 
 interface FindBarProps {
   session: EditorSession;

@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Play from "lucide-react-native/icons/play";
 import { memo, useCallback, useRef, type ReactNode } from "react";
@@ -10,6 +10,7 @@ import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { Screen } from "@/components/ui/screen";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { ActiveRunBar } from "@/console/active-run-bar";
 import { runProject } from "@/console/run-project";
 import { getProjectStore, type SaveState } from "@/projects/project-store";
@@ -21,7 +22,6 @@ import { promptAddFile } from "./file-actions";
 import { FileTabs } from "./file-tabs";
 import { isSameOutline, type ProjectOutline } from "./project-outline";
 import { useActiveFile, type LocationRequest } from "./use-active-file";
-import { useIsLandscape } from "./use-is-landscape";
 
 interface ProjectEditorProps {
   project: ProjectOutline;
@@ -51,22 +51,32 @@ export const ProjectEditor = memo(function ProjectEditor({
 }: ProjectEditorProps): ReactNode {
   const services = useServices();
   const projects = getProjectStore(services);
+  const navigation = useNavigation();
   const projectId = project.id;
   const editorRef = useRef<CodeEditorHandle>(null);
+  const isLeavingRef = useRef(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const areTabsHidden = useIsLandscape() && isKeyboardVisible;
   const { document, selectFile } = useActiveFile(project, location, editorRef);
 
   useFocusEffect(useCallback(() => () => void getStorage(services).flush(), [services]));
 
-  async function run(): Promise<void> {
-    await editorRef.current?.finishEditing();
-    await runProject(services, projectId);
+  /** Ignores the second tap of a double tap, which can arrive before the next screen is drawn. */
+  async function leaveEditor(navigate: () => void | Promise<void>): Promise<void> {
+    if (isLeavingRef.current || !navigation.isFocused()) {
+      return;
+    }
+    isLeavingRef.current = true;
+    try {
+      await editorRef.current?.finishEditing();
+      await navigate();
+    } finally {
+      isLeavingRef.current = false;
+    }
   }
 
-  async function goBack(): Promise<void> {
-    await editorRef.current?.finishEditing();
-    navigateBack();
+  function run(): void {
+    void leaveEditor(() => runProject(services, projectId));
   }
 
   async function addFile(): Promise<void> {
@@ -102,7 +112,7 @@ export const ProjectEditor = memo(function ProjectEditor({
           title={project.name}
           subtitle={SAVE_STATE_LABELS[saveState]}
           subtitleTone={saveState === "failed" ? "error" : "muted"}
-          onBack={() => void goBack()}
+          onBack={() => void leaveEditor(navigateBack)}
         >
           <IconButton icon={EllipsisVertical} label="More options" onPress={showEditorMenu} />
           <Button
@@ -111,7 +121,7 @@ export const ProjectEditor = memo(function ProjectEditor({
             size="compact"
             icon={Play}
             isIconFilled
-            onPress={() => void run()}
+            onPress={run}
           />
         </Header>
         {!areTabsHidden && (
@@ -125,7 +135,7 @@ export const ProjectEditor = memo(function ProjectEditor({
         )}
       </View>
       <ActiveRunBar />
-      <CodeEditor ref={editorRef} document={document} onRun={() => void run()} />
+      <CodeEditor ref={editorRef} document={document} onRun={run} />
     </Screen>
   );
 }, arePropsEqual);

@@ -3,10 +3,10 @@ import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CodeText } from "@/components/ui/code-text";
 import { Icon } from "@/components/ui/icon";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { colors, fontSizes } from "@/styles/tokens";
 import type { EditorInput } from "./editor-session";
 import { FIRST_PAGE_KEYS, KEYS_PER_ROW, SECOND_PAGE_KEYS, type SymbolKey } from "./symbol-keys";
-import { useIsLandscape } from "./use-is-landscape";
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 60;

@@ -1,12 +1,13 @@
 import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { Text } from "@/components/ui/text";
 import { showToast, type Toast } from "@/components/ui/toast-store";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { useServices } from "@/services/services-context";
 import type { BillingResult } from "./billing";
 import { OFFLINE_MESSAGE, PURCHASE_MESSAGES } from "./purchase-messages";
@@ -39,6 +40,7 @@ export function PurchaseActions(): ReactNode {
   const navigation = useNavigation();
   const pendingAction = useStore(purchases.pendingAction);
   const price = usePrice();
+  const isLandscape = useIsLandscape();
   const [actionNotice, setActionNotice] = useState<Toast | null>(null);
   const notice = actionNotice ?? getPriceNotice(price.result);
 
@@ -69,20 +71,24 @@ export function PurchaseActions(): ReactNode {
   return (
     <>
       {notice !== null && <Notice {...notice} />}
-      <Button
-        label={pendingAction === "buy" ? "Buying…" : getBuyLabel(price.result)}
-        variant={price.result?.ok ? "primary" : "secondary"}
-        isBusy={price.result === null || pendingAction === "buy"}
-        isDisabled={pendingAction === "restore"}
-        onPress={price.result?.ok ? () => void performAction("buy") : reloadPrice}
-      />
-      <Button
-        label={pendingAction === "restore" ? "Restoring…" : "Restore purchases"}
-        variant="ghost"
-        isBusy={pendingAction === "restore"}
-        isDisabled={pendingAction === "buy"}
-        onPress={() => void performAction("restore")}
-      />
+      <View style={isLandscape ? styles.row : styles.column}>
+        <Button
+          label={pendingAction === "buy" ? "Buying…" : getBuyLabel(price.result)}
+          variant={price.result?.ok ? "primary" : "secondary"}
+          isBusy={price.result === null || pendingAction === "buy"}
+          isDisabled={pendingAction === "restore"}
+          style={isLandscape && styles.rowButton}
+          onPress={price.result?.ok ? () => void performAction("buy") : reloadPrice}
+        />
+        <Button
+          label={pendingAction === "restore" ? "Restoring…" : "Restore purchases"}
+          variant="ghost"
+          isBusy={pendingAction === "restore"}
+          isDisabled={pendingAction === "buy"}
+          style={isLandscape && styles.rowButton}
+          onPress={() => void performAction("restore")}
+        />
+      </View>
     </>
   );
 }
@@ -100,5 +106,8 @@ function Notice({ message, tone }: Toast): ReactNode {
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
+  column: { gap: spacing[8] },
+  row: { flexDirection: "row-reverse", gap: spacing[8] },
+  rowButton: { flex: 1 },
   notice: { textAlign: "center", marginBottom: spacing[4] },
 }));

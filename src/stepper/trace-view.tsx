@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { CodePane } from "./code-pane";
 import { formatNumber, getEntryLocation, getStepLocation } from "./describe-step";
 import { StepControls } from "./step-controls";
@@ -24,8 +25,8 @@ interface TraceViewProps {
 export function TraceView({ program, trace, onRecordAgain }: TraceViewProps): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const [pressedEntry, setPressedEntry] = useState<StackEntry | null>(null);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const stepCount = trace.steps.length;
   const step = trace.steps[stepIndex] ?? trace.steps[0];
   const callerEntry = step.stack.slice(1).find((entry) => entry === pressedEntry);

@@ -1,20 +1,23 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { DividedCard } from "@/components/ui/card";
 import { CodeText } from "@/components/ui/code-text";
 import { Icon } from "@/components/ui/icon";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
-import { sizes, spacing } from "@/styles/tokens";
+import { getCharacterWidth } from "@/styles/code-text-style";
+import { fontSizes, sizes, spacing } from "@/styles/tokens";
 import { formatNumber } from "./describe-step";
 import { formatValue } from "./trace-value";
 import { describeRow, isExpandable, type ValueRow, type VariableRow } from "./variable-rows";
 
 /** A longer previous value would push the new one out of sight. */
 const MAX_PREVIOUS_TEXT_LENGTH = 16;
+const MIN_LABEL_WIDTH = 64;
+const INDENT_WIDTH = spacing[12];
 
 interface VariableTableProps {
   title: string;
@@ -22,7 +25,18 @@ interface VariableTableProps {
   onToggle: (path: string) => void;
 }
 
+/** One width for every label and its indent, so that the values form a column. */
+function getLabelWidth(rows: VariableRow[], fontScale: number): number {
+  const characterWidth = getCharacterWidth(fontSizes.meta * fontScale);
+  const widths = rows.map((row) =>
+    row.kind === "value" ? row.depth * INDENT_WIDTH + row.label.length * characterWidth : 0,
+  );
+  // The extra point absorbs rounding, which would wrap the longest label.
+  return Math.ceil(Math.max(MIN_LABEL_WIDTH, ...widths)) + 1;
+}
+
 export function VariableTable({ title, rows, onToggle }: VariableTableProps): ReactNode {
+  const labelWidth = getLabelWidth(rows, useWindowDimensions().fontScale);
   return (
     <>
       <SectionLabel>{title}</SectionLabel>
@@ -35,7 +49,7 @@ export function VariableTable({ title, rows, onToggle }: VariableTableProps): Re
           </View>
         )}
         {rows.map((row) => (
-          <RowView key={row.path} row={row} onToggle={onToggle} />
+          <RowView key={row.path} row={row} labelWidth={labelWidth} onToggle={onToggle} />
         ))}
       </DividedCard>
     </>
@@ -44,15 +58,15 @@ export function VariableTable({ title, rows, onToggle }: VariableTableProps): Re
 
 interface RowViewProps extends Pick<VariableTableProps, "onToggle"> {
   row: VariableRow;
+  labelWidth: number;
 }
 
-function RowView({ row, onToggle }: RowViewProps): ReactNode {
-  const indent = { paddingLeft: spacing[12] * (row.depth + 1) };
+function RowView({ row, labelWidth, onToggle }: RowViewProps): ReactNode {
   const isNested = row.depth > 0;
   if (row.kind === "omitted") {
     return (
-      <View style={[styles.row, styles.nested, indent]}>
-        <Text variant="meta" tone="muted">
+      <View style={[styles.row, styles.nested]}>
+        <Text variant="meta" tone="muted" style={styles.indent(row.depth)}>
           and {formatNumber(row.count)} more
         </Text>
       </View>
@@ -64,9 +78,9 @@ function RowView({ row, onToggle }: RowViewProps): ReactNode {
         accessible
         role="group"
         aria-label={describeRow(row)}
-        style={[styles.row, isNested && styles.nested, indent]}
+        style={[styles.row, isNested && styles.nested]}
       >
-        <RowCells row={row} />
+        <RowCells row={row} labelWidth={labelWidth} />
       </View>
     );
   }
@@ -76,26 +90,25 @@ function RowView({ row, onToggle }: RowViewProps): ReactNode {
       aria-label={describeRow(row)}
       aria-expanded={row.isExpanded}
       onPress={() => onToggle(row.path)}
-      style={({ pressed }) => [
-        styles.row,
-        isNested && styles.nested,
-        indent,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.row, isNested && styles.nested, pressed && styles.pressed]}
     >
-      <RowCells row={row} />
+      <RowCells row={row} labelWidth={labelWidth} />
       <Icon icon={row.isExpanded ? ChevronDown : ChevronRight} size={sizes.smallIcon} />
     </Pressable>
   );
 }
 
-function RowCells({ row: { label, value, change, depth } }: { row: ValueRow }): ReactNode {
+function RowCells({ row, labelWidth }: { row: ValueRow; labelWidth: number }): ReactNode {
+  const { label, value, change, depth } = row;
   const previousText = change.kind === "changed" ? formatValue(change.previousValue) : "";
   const isPreviousShown = previousText !== "" && previousText.length <= MAX_PREVIOUS_TEXT_LENGTH;
   const isMarked = change.kind !== "unchanged";
   return (
     <>
-      <CodeText tone={depth > 0 ? "muted" : "default"} style={styles.label(depth)}>
+      <CodeText
+        tone={depth > 0 ? "muted" : "default"}
+        style={[styles.label(labelWidth), styles.indent(depth)]}
+      >
         {label}
       </CodeText>
       <CodeText
@@ -126,7 +139,8 @@ const styles = StyleSheet.create(({ colors }) => ({
   },
   nested: { backgroundColor: colors.page },
   pressed: { backgroundColor: colors.pressed },
-  label: (depth: number) => ({ minWidth: Math.max(0, 64 - spacing[12] * depth), maxWidth: "40%" }),
+  indent: (depth: number) => ({ paddingLeft: INDENT_WIDTH * depth }),
+  label: (width: number) => ({ width, maxWidth: "45%" }),
   value: { flex: 1 },
   typeName: { maxWidth: "25%" },
 }));

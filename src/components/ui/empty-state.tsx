@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { Tint } from "@/styles/tokens";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
+import { useIsLandscape } from "./use-is-landscape";
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,6 +24,7 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactNode {
+  const isLandscape = useIsLandscape();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.spaceAbove} />
@@ -33,7 +35,7 @@ export function EmptyState({
       <Text tone="muted" style={styles.message}>
         {message}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, isLandscape && styles.actionRow]}>{children}</View>
       <View style={styles.spaceBelow} />
     </ScrollView>
   );
@@ -47,4 +49,5 @@ const styles = StyleSheet.create(({ spacing }) => ({
   title: { marginTop: spacing[16], textAlign: "center" },
   message: { marginTop: spacing[6], maxWidth: 300, textAlign: "center" },
   actions: { marginTop: spacing[24], gap: spacing[8], width: "100%", maxWidth: 240 },
+  actionRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", maxWidth: "100%" },
 }));

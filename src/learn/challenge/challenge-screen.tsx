@@ -6,14 +6,16 @@ import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
 import { openMenu } from "@/components/ui/open-menu";
 import { Screen } from "@/components/ui/screen";
+import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { InlineOutput } from "@/console/inline-output";
 import { isRunActive } from "@/console/run-session";
 import { useRunStatus } from "@/console/use-run-session";
@@ -43,8 +45,7 @@ function ChallengeView({ challenge }: { challenge: ChallengeItem }): ReactNode {
   const { editorRef, document, sessionId, ...actions } = useChallenge(challenge);
   const runStatus = useRunStatus(sessionId);
   const isSolved = useProgress((progress) => findEntry(progress, challenge.id)?.state === "solved");
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const hasOutput = runStatus !== "idle";
   const runAction = isRunActive(runStatus)
     ? { label: "Stop", icon: Square, onPress: () => runner.stop() }
@@ -68,7 +69,10 @@ function ChallengeView({ challenge }: { challenge: ChallengeItem }): ReactNode {
         title={challenge.title}
         subtitle={`${DIFFICULTY_LABELS[challenge.difficulty]} · ${challenge.category.title}`}
       >
-        <IconButton {...runAction} color={colors.text} isFilled />
+        <View>
+          <IconButton {...runAction} color={colors.text} isFilled />
+          {isRunActive(runStatus) && <DoubleTapGuard />}
+        </View>
         <Button label="Check" variant="primary" size="compact" onPress={actions.checkCode} />
       </Header>
       <View style={[styles.fill, isLandscape && styles.row]}>

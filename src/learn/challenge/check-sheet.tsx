@@ -28,6 +28,7 @@ export interface CheckState {
 export interface CheckRequest {
   challenge: ChallengeItem;
   code: string;
+  onClose: () => void;
   onShowHint: () => void;
   onGoToLine: (line: number) => void;
   onApplyFix: (fix: Fix) => boolean;

@@ -23,6 +23,7 @@ function getResultTitle({ outcome, results }: CheckState): string {
  */
 export async function startCheck(services: Services, request: CheckRequest): Promise<void> {
   if (!(await requestRunner(services))) {
+    request.onClose();
     return;
   }
   const { challenge, code } = request;
@@ -31,7 +32,10 @@ export async function startCheck(services: Services, request: CheckRequest): Pro
   openSheet({
     title: "Checking…",
     content: <CheckSheet {...request} store={store} />,
-    onClose: () => controller.abort(),
+    onClose() {
+      controller.abort();
+      request.onClose();
+    },
   });
   const outcome = await checkChallenge({
     runner: services.runner,

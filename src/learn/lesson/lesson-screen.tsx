@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
@@ -18,6 +18,9 @@ import { spacing } from "@/styles/tokens";
 import { ProgramCard } from "./program-card";
 import { useOutputReveal } from "./use-output-reveal";
 
+/** About one screen. The other blocks follow in an interruptible render. */
+const FIRST_RENDER_BLOCK_COUNT = 5;
+
 export function LessonScreen({ lessonId }: { lessonId: string }): ReactNode {
   const item = findCourseItem(lessonId);
   if (item?.type !== "lesson") {
@@ -29,6 +32,7 @@ export function LessonScreen({ lessonId }: { lessonId: string }): ReactNode {
 function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
   const services = useServices();
   const { scrollProps, revealSpaceBelow } = useOutputReveal();
+  const blockCount = useDeferredValue(lesson.blocks.length, FIRST_RENDER_BLOCK_COUNT);
 
   useEffect(() => {
     recordActivity(services, { itemId: lesson.id, itemType: "lesson", state: "viewed" });
@@ -45,13 +49,15 @@ function LessonView({ lesson }: { lesson: LessonItem }): ReactNode {
           <Text role="heading" variant="title">
             {lesson.title}
           </Text>
-          {lesson.blocks.map((block, index) =>
-            block.kind === "program" ? (
-              <ProgramCard key={index} lesson={lesson} block={block} onRun={revealSpaceBelow} />
-            ) : (
-              <ProseBlockView key={index} block={block} variant="prose" />
-            ),
-          )}
+          {lesson.blocks
+            .slice(0, blockCount)
+            .map((block, index) =>
+              block.kind === "program" ? (
+                <ProgramCard key={index} lesson={lesson} block={block} onRun={revealSpaceBelow} />
+              ) : (
+                <ProseBlockView key={index} block={block} variant="prose" />
+              ),
+            )}
         </View>
       </PromptScrollView>
       <Footer>

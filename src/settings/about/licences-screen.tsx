@@ -51,6 +51,7 @@ export function LicencesScreen(): ReactNode {
         keyExtractor={({ name, version }) => `${name}@${version}`}
         renderItem={renderComponent}
         initialNumToRender={14}
+        windowSize={5}
         contentContainerStyle={{ paddingBottom: bottom }}
         ListHeaderComponent={
           <Text tone="muted" style={styles.introduction}>
