@@ -28,15 +28,15 @@ function formatLocalDate(date: Date): string {
 export async function backUpProjects(services: Services): Promise<void> {
   const store = getProjectStore(services);
   const progress = getProgress(services);
-  await Promise.all([store.load(), progress.load()]);
+  const [isProgressLoaded] = await Promise.all([progress.load(), store.load()]);
   const summaries = store.summaries.getState();
-  if (summaries.length === 0 && progress.store.getState().length === 0) {
+  if (isProgressLoaded && summaries.length === 0 && progress.store.getState().length === 0) {
     showToast("There's nothing to back up yet. Create a project or try a lesson first.");
     return;
   }
 
   const projects: Project[] = [];
-  const omissions: string[] = [];
+  const omissions = isProgressLoaded ? [] : ["Your learning progress couldn't be read."];
   let contentBytes = 0;
   for (const { id, name } of summaries) {
     const outcome = await store.read(id);

@@ -45,8 +45,14 @@ export function createSentryReporter({
   }
 
   async function loadAndInitialise(ownConsent: object): Promise<void> {
-    const sdk = await loadSdk();
-    if (consent === ownConsent) {
+    // A load failure has no destination to be reported to, so the next `start` loads again.
+    const sdk = await loadSdk().catch(() => null);
+    if (consent !== ownConsent) {
+      return;
+    }
+    if (sdk === null) {
+      consent = null;
+    } else {
       initialiseSdk(sdk, ownConsent);
     }
   }

@@ -1,3 +1,4 @@
+import { decodeUtf8 } from "@/projects/decode-utf8";
 import { formatCount } from "@/projects/format-count";
 
 /** One native text view lays out its whole content at once, so a long file is cut. */
@@ -9,22 +10,15 @@ export type DataFilePreview =
   | { kind: "empty" | "binary" }
   | { kind: "text"; text: string; isTruncated: boolean };
 
-function decodeText(bytes: Uint8Array): string | null {
-  try {
-    return bytes.includes(0) ? null : new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
-}
-
 export function createDataFilePreview(bytes: Uint8Array): DataFilePreview {
   if (bytes.length === 0) {
     return { kind: "empty" };
   }
-  const wholeText = decodeText(bytes)?.replace(/\r\n?/g, "\n").replace(/\n$/, "");
-  if (wholeText === undefined) {
+  const decodedText = bytes.includes(0) ? null : decodeUtf8(bytes);
+  if (decodedText === null) {
     return { kind: "binary" };
   }
+  const wholeText = decodedText.replace(/\r\n?/g, "\n").replace(/\n$/, "");
   const text = wholeText
     .slice(0, MAX_PREVIEW_LENGTH)
     .split("\n", MAX_PREVIEW_LINE_COUNT)

@@ -75,3 +75,15 @@ test("one unreadable project hides no other, and is read again by the next searc
   keyValueStore.isReadFailing = () => false;
   expect(await search("needle")).toHaveLength(2);
 });
+
+test("one unreadable file of a project is read again by the next search", async () => {
+  const { search, created, keyValueStore } = await launchSearch({
+    A: { "main.py": "", "extra.py": "needle" },
+  });
+  keyValueStore.isReadFailing = (key) => key.includes(created[0].files[1].id);
+  await search("needle");
+
+  keyValueStore.isReadFailing = () => false;
+
+  expect(await search("needle")).toMatchObject([{ fileName: "extra.py" }]);
+});

@@ -25,7 +25,7 @@ export interface SearchResult {
 }
 
 export interface ProjectSearch {
-  /** Reads the code of each project that is neither open nor cached. Never rejects. */
+  /** Reads the code of each project that is neither open nor completely cached. Never rejects. */
   loadSources(): Promise<void>;
   /** Returns the name matches, then the content matches, each in the order of `summaries`. */
   search(summaries: ProjectSummary[], query: string): SearchResult[];
@@ -67,13 +67,15 @@ function findMatch(files: SearchableFile[], lowerCaseQuery: string): ContentMatc
 export function createProjectSearch(storage: Storage, projects: ProjectStore): ProjectSearch {
   // Never stale: only an open project changes, and an open project is searched in memory.
   const cachedFiles = new Map<string, SearchableFile[]>();
+  const incompleteProjectIds = new Set<string>();
   const openFiles = new WeakMap<ProgramFile[], SearchableFile[]>();
 
   async function loadSources(): Promise<void> {
     const projectIds = projects.summaries
       .getState()
       .map(({ id }) => id)
-      .filter((id) => !cachedFiles.has(id) && projects.getProject(id) === null);
+      .filter((id) => !cachedFiles.has(id) || incompleteProjectIds.has(id))
+      .filter((id) => projects.getProject(id) === null);
     const records = await storage.readMany(projectIds.map(getProjectKey), projectRecordSchema);
     const storedFiles = projectIds.flatMap((projectId, index) => {
       const record = records[index];
@@ -83,11 +85,14 @@ export function createProjectSearch(storage: Storage, projects: ProjectStore): P
     const keys = storedFiles.map(({ projectId, id }) => getContentKey(projectId, "source", id));
     const contents = await storage.readMany(keys, z.string());
     const loadedFiles = new Map<string, SearchableFile[]>();
+    projectIds.forEach((projectId) => incompleteProjectIds.delete(projectId));
     for (const [index, { projectId, fileName }] of storedFiles.entries()) {
       const content = contents[index];
       if (content?.status === "found") {
         const file = toSearchableFile({ fileName, content: content.value });
         loadedFiles.set(projectId, [...(loadedFiles.get(projectId) ?? []), file]);
+      } else if (content?.status === "failed") {
+        incompleteProjectIds.add(projectId);
       }
     }
     loadedFiles.forEach((files, projectId) => cachedFiles.set(projectId, files));

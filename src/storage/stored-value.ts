@@ -8,8 +8,8 @@ type Transform<Value> = (value: Value) => Value;
 export interface StoredValue<Value> {
   /** The state is the value itself: `defaultValue` until `load` resolves. */
   store: StoreApi<Value>;
-  /** Never rejects. After a failed read, the next call reads again. */
-  load(): Promise<void>;
+  /** Resolves with false after a failed read, and the next call reads again. Never rejects. */
+  load(): Promise<boolean>;
   /**
    * Applies `transform` at once and schedules a save. Until the key has been read, `transform` is
    * kept and applied again to the stored value, so it must be a pure function.
@@ -34,14 +34,14 @@ export function createStoredValue<Value>({
   const earlyTransforms: Transform<Value>[] = [];
   let isLoaded = false;
 
-  async function load(): Promise<void> {
+  async function load(): Promise<boolean> {
     if (isLoaded) {
-      return;
+      return true;
     }
     const result = await storage.read(key, schema);
     // A concurrent call may have finished first.
     if (isLoaded || result.status === "failed") {
-      return;
+      return isLoaded;
     }
     isLoaded = true;
     const transforms = earlyTransforms.splice(0);
@@ -51,11 +51,11 @@ export function createStoredValue<Value>({
         true,
       );
     }
+    return true;
   }
 
   async function save(): Promise<void> {
-    await load();
-    if (!isLoaded) {
+    if (!(await load())) {
       throw new Error(`Key ${key} could not be read, so it is not overwritten`);
     }
     await storage.write(key, store.getState());

@@ -111,3 +111,14 @@ test("a backup names an unreadable project and holds the others", async () => {
 
   expect(unzipSync(phone.fileTransfer.sharedFiles[0].bytes)).toHaveProperty(["Notes/main.py"]);
 });
+
+test("a backup says so when the learning progress cannot be read", async () => {
+  const phone = await createPhone([GAME_DRAFT]);
+  phone.keyValueStore.isReadFailing = (key) => key === storageKeys.progress;
+  await renderApp(phone);
+
+  void backUpProjects(phone);
+  await advanceTime();
+
+  expect(screen.getByText("Your learning progress couldn't be read.")).toBeOnTheScreen();
+});

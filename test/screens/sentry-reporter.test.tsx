@@ -179,6 +179,19 @@ test("the SDK is not loaded without a DSN", async () => {
   expect(loadSdk).not.toHaveBeenCalled();
 });
 
+test("an SDK that fails to load is loaded again by the next start", async () => {
+  const { loadSdk } = createReporter();
+  loadSdk.mockRejectedValueOnce(new Error("The SDK failed to load"));
+  reporter.start();
+  await flushTimers();
+
+  reporter.start();
+  reporter.reportError(createError("After the second load"));
+  await flushTimers();
+
+  expect(fetchSpy).toHaveBeenCalledTimes(1);
+});
+
 test("a withdrawal while the SDK loads prevents its initialisation", async () => {
   createReporter();
 

@@ -1,4 +1,5 @@
 import { fromByteArray } from "base64-js";
+import { decodeUtf8 } from "@/projects/decode-utf8";
 import { MAX_FILE_BYTES, MAX_FILE_COUNT, toValidFileName } from "@/projects/file-rules";
 import { MAX_DATA_FILE_BYTES, MAX_DATA_FILE_COUNT } from "@/runner/data-file-limits";
 import { DEFAULT_ENTRY_FILE_NAME, type ProjectDraft } from "@/projects/project";
@@ -22,6 +23,12 @@ export interface ImportedProject {
   notes: string[];
 }
 
+/** The file names that a manifest lists for one project. */
+interface ArchivedNames {
+  sourceFileNames: string[];
+  dataFileNames: string[];
+}
+
 export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf("/") + 1);
 }
@@ -42,17 +49,15 @@ function checkSourceLimits(projectName: string, sources: IncomingFile[]): void {
   }
 }
 
-function decodeSource(file: IncomingFile): string {
-  const bytes = file.getBytes();
+function decodeSource(file: IncomingFile, archivedNames: ArchivedNames): string {
   const advice = "Open it in an editor, save it as UTF-8 and try again.";
-  let text: string;
-  try {
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
+  const text = decodeUtf8(file.getBytes());
+  if (text === null) {
     throw new ImportError(`${file.path} isn't saved as UTF-8 text. ${advice}`);
   }
-  // UTF-16 without a BOM is often valid UTF-8, but Python source never contains a NUL.
-  if (text.includes("\0")) {
+  // UTF-16 without a BOM is often valid UTF-8, and only its NULs identify it. A file that the app
+  // archived is UTF-8, and one pasted NUL must not make its whole backup unreadable.
+  if (text.includes("\0") && !archivedNames.sourceFileNames.includes(file.path)) {
     throw new ImportError(
       `${file.path} isn't saved as UTF-8 text: it has null characters, which Python can't read. ${advice}`,
     );
@@ -124,13 +129,14 @@ function collectDataFiles(
 
 /**
  * Python files become source files and the rest become data files, as do the paths in
- * `dataFileNames`. Throws `ImportError` unless every Python file can be imported.
+ * `archivedNames.dataFileNames`. Throws `ImportError` unless every Python file can be imported.
  */
 export function buildDraft(
   name: string,
   incomingFiles: IncomingFile[],
-  dataFileNames: string[] = [],
+  archivedNames: ArchivedNames = { sourceFileNames: [], dataFileNames: [] },
 ): ImportedProject {
+  const { dataFileNames } = archivedNames;
   const sources = incomingFiles.filter(
     ({ path }) => PYTHON_EXTENSION_PATTERN.test(path) && !dataFileNames.includes(path),
   );
@@ -142,7 +148,7 @@ export function buildDraft(
     if (fileName !== source.path) {
       notes.push(`${source.path} is now called ${fileName}.`);
     }
-    return { fileName, content: decodeSource(source) };
+    return { fileName, content: decodeSource(source, archivedNames) };
   });
   if (sources.some(({ path }) => path.includes("/"))) {
     notes.push("A project has no folders, so an import that names a folder needs changing.");

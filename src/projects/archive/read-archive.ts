@@ -35,13 +35,22 @@ interface PathEntry extends ZipEntry {
   path: string;
 }
 
+function isRelativeSegment(segment: string): boolean {
+  return ["", ".", ".."].includes(segment);
+}
+
+/** Zips from Windows can separate directories with backslashes. */
+function normalisePath(name: string): string {
+  return name
+    .split(/[\\/]/)
+    .filter((segment) => !isRelativeSegment(segment))
+    .join("/");
+}
+
 function listFileEntries(zip: Zip): PathEntry[] {
   return zip.entries
     .filter(({ name }) => !/[\\/]$/.test(name))
-    .map((entry) => {
-      const segments = entry.name.split(/[\\/]/).filter((segment) => !/^\.{0,2}$/.test(segment));
-      return { ...entry, path: segments.join("/") };
-    });
+    .map((entry) => ({ ...entry, path: normalisePath(entry.name) }));
 }
 
 function isIgnored(path: string): boolean {
@@ -114,10 +123,24 @@ function parseManifest(fileName: string, file: IncomingFile): Manifest {
   );
 }
 
+/** A program that opens a Windows path creates a file with backslashes in its name. */
+function restoreDataFileName(file: IncomingFile, dataFileNames: string[]): IncomingFile {
+  if (dataFileNames.includes(file.path)) {
+    return file;
+  }
+  const originalName = dataFileNames
+    .filter((name) => !name.split("/").some(isRelativeSegment))
+    .find((name) => normalisePath(name) === file.path);
+  return { ...file, path: originalName ?? file.path };
+}
+
 function readManifestProject(project: ManifestProject, files: IncomingFile[]): ImportedProject {
   const { details, dataFileNames, entryFileName } = project;
-  const keptFiles = files.filter(({ path }) => dataFileNames.includes(path) || !isIgnored(path));
-  const { draft, notes } = buildDraft(details.name, keptFiles, dataFileNames);
+  const keptFiles = files
+    .map((file) => restoreDataFileName(file, dataFileNames))
+    .filter(({ path }) => dataFileNames.includes(path) || !isIgnored(path));
+  const sourceFileNames = project.files.map(({ fileName }) => fileName);
+  const { draft, notes } = buildDraft(details.name, keptFiles, { sourceFileNames, dataFileNames });
   const sourceFiles = draft.files?.map((file) => ({
     ...file,
     cursorLine: project.files.find(({ fileName }) => fileName === file.fileName)?.cursorLine,

@@ -255,6 +255,30 @@ describe("export then import", () => {
     expect(await importProjects(writeArchive(projects))).toEqual(projects.map(omitIds));
   });
 
+  test.each(["saves\\1.txt", "C:\\Users\\.scores", "..\\notes.txt"])(
+    "keeps the backslashes in the data file name %s",
+    async (fileName) => {
+      const dataFiles = [{ fileName, base64: "YQ==" }];
+      const project = buildProject({ name: "Game", dataFiles }, randomUUID, NOW);
+
+      expect(await importProjects(writeArchive([project]))).toEqual([omitIds(project)]);
+    },
+  );
+
+  test("never restores a data file name that leaves the project", async () => {
+    const dataFiles = [{ fileName: "../a\\b.txt", base64: "YQ==" }];
+    const zip = writeArchive([buildProject({ name: "Game", dataFiles }, randomUUID, NOW)]);
+
+    expect(await importProjects(zip)).toMatchObject([{ dataFiles: [{ fileName: "a/b.txt" }] }]);
+  });
+
+  test("keeps a null character that was pasted into a file", async () => {
+    const files = toFiles({ "main.py": 'print("\0")' });
+    const project = buildProject({ name: "Game", files }, randomUUID, NOW);
+
+    expect(await importProjects(writeArchive([project]))).toEqual([omitIds(project)]);
+  });
+
   test("keeps a file that was added on a computer before zipping again", async () => {
     const entries = Object.entries(unzipSync(writeArchive([createProject("Café")])));
     const zip = createZip({
