@@ -1,6 +1,7 @@
 import { expect, type Locator } from "@playwright/test";
 import { seedProjects } from "../scripts/seed-projects";
 import { answerPrompt, getRunStatus } from "./console/console-actions";
+import { expectCode, setCode } from "./editor/editor-actions";
 import { test } from "./fixtures";
 import { getButton } from "./get-button";
 
@@ -38,6 +39,17 @@ test("a double tap leaves the sheet that it opened open", async ({ page }) => {
   await doubleTap(getButton(page, "New project"));
 
   await getButton(page, "Create").click({ trial: true });
+});
+
+test("a double tap that closes a sheet types no symbol", async ({ page }) => {
+  await page.goto("/challenge/count-the-vowels");
+  await setCode(page, "x");
+  await getButton(page, "Hint").click();
+
+  await doubleTap(getButton(page, "Keep trying"));
+  await getButton(page, "Colon").click();
+
+  await expectCode(page, "x:");
 });
 
 test("a double tap on Run does not stop the program", async ({ page }) => {

@@ -23,6 +23,7 @@ test("the editor fails to load, and Try again recovers it", async ({ page }) => 
   await page.route(/editor.*\.html/, (route) => route.abort());
   await page.goto(CHALLENGE_URL);
   await expect(page.getByText("The editor couldn't start")).toBeVisible();
+  await expect(getButton(page, "Colon")).toBeHidden();
   await inspectScreen(page, "editor-unavailable");
 
   await page.unrouteAll();

@@ -48,6 +48,7 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
   const [findRequestCount, setFindRequestCount] = useState(0);
   const openFind = useCallback(() => setFindRequestCount((count) => count + 1), []);
   const [isFindFocused, setIsFindFocused] = useState(false);
+  const hasFailed = useStore(session.state, ({ status }) => status === "failed");
   const bottomInset = useSafeAreaInsets().bottom;
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
@@ -97,7 +98,9 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
       <KeyboardStickyView offset={{ opened: Math.min(bottomInset, keyboardHeight) }}>
         <View style={[styles.barSurface, { paddingBottom: bottomInset }]}>
           {/* The keys edit the code, so they would mislead while a find field has the cursor. */}
-          {!isFindFocused && <SymbolBar onInput={session.sendInput} onFind={openFind} />}
+          {!isFindFocused && !hasFailed && (
+            <SymbolBar onInput={session.sendInput} onFind={openFind} />
+          )}
         </View>
       </KeyboardStickyView>
     </View>

@@ -140,7 +140,7 @@ const styles = StyleSheet.create(({ colors }) => ({
   nested: { backgroundColor: colors.page },
   pressed: { backgroundColor: colors.pressed },
   indent: (depth: number) => ({ paddingLeft: INDENT_WIDTH * depth }),
-  label: (width: number) => ({ width, maxWidth: "45%" }),
+  label: (width: number) => ({ width, maxWidth: "35%" }),
   value: { flex: 1 },
   typeName: { maxWidth: "25%" },
 }));

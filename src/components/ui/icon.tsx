@@ -23,6 +23,7 @@ export function Icon({
       fill={isFilled ? color : "none"}
       size={size}
       strokeWidth={sizes.iconStroke}
+      style={{ flexShrink: 0 }}
     />
   );
 }

@@ -27,6 +27,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {sheet !== null && <Sheet key={sheetId} {...{ sheet, sheetId, isOpen }} />}
+      {/* A closing sheet uncovers controls too, such as the keys of the symbol bar. */}
+      {sheet !== null && <DoubleTapGuard key={`${sheetId} ${isOpen}`} />}
     </>
   );
 }
@@ -117,7 +119,6 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <DoubleTapGuard />
     </View>
   );
 }
