@@ -46,8 +46,8 @@ test("the directories of src form no import cycle", () => {
   ).toBeUndefined();
 });
 
-test.each(["components", "styles", "storage"])("%s imports no feature", (directory) => {
-  const sharedDirectories = ["components", "styles", "services"];
+test.each(["components", "styles", "storage", "text"])("%s imports no feature", (directory) => {
+  const sharedDirectories = ["components", "styles", "services", "text"];
 
   const targets = [...getDirectoryImports().get(directory)];
 

@@ -1,10 +1,10 @@
+import { showNotice } from "@/components/ui/show-notice";
 import { showToast } from "@/components/ui/toast-store";
 import { getProgress } from "@/learn/progress-store";
 import { BYTES_PER_MB, MAX_BACKUP_MB } from "@/projects/archive/manifest";
 import type { Project } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
 import { shareArchive } from "@/projects/share-project";
-import { showNotice } from "@/projects/show-notice";
 import type { Services } from "@/services/services";
 
 /** Leaves room for the manifest under the limit that a restore enforces. */

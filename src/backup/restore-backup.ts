@@ -3,7 +3,6 @@ import { getProgress } from "@/learn/progress-store";
 import type { ImportedProject } from "@/projects/archive/build-draft";
 import { ImportError } from "@/projects/archive/import-error";
 import { readPickedArchive } from "@/projects/archive/read-picked-files";
-import { formatCount } from "@/projects/format-count";
 import {
   addProjects,
   announceResult,
@@ -11,6 +10,7 @@ import {
   showImportFailure,
 } from "@/projects/import-projects";
 import type { Services } from "@/services/services";
+import { formatCount } from "@/text/format-number";
 
 interface Backup {
   projects: ImportedProject[];

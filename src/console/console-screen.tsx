@@ -1,41 +1,38 @@
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Eraser from "lucide-react-native/icons/eraser";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
+import { copyText } from "@/components/ui/copy-text";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
 import { Screen } from "@/components/ui/screen";
-import { showToast } from "@/components/ui/toast-store";
-import { useOpenProject } from "@/projects/use-open-project";
+import { useProjectState } from "@/projects/use-project-state";
 import { useServices } from "@/services/services-context";
 import { ConsoleOutput } from "./console-output";
 import { type ConsoleLine, joinLines } from "./output/console-line";
 import { applyFixToProject, returnToEditor } from "./project-error-actions";
 import { RunButton } from "./run-button";
 import { startProjectRun } from "./run-project";
-import { getRunRecords } from "./run-records";
+import { findLastRun, getRunRecords } from "./run-records";
 import { getRunStore } from "./run-store";
 import { getStatusText } from "./status-text";
 import { useRunStatus } from "./use-run-session";
 
-async function copyOutput(lines: ConsoleLine[]): Promise<void> {
-  const isCopied = await setStringAsync(joinLines(lines)).catch(() => false);
-  if (isCopied) {
-    showToast("Output copied", "success");
-  } else {
-    showToast("The output couldn't be copied. It may be too long.", "error");
-  }
+function copyOutput(lines: ConsoleLine[]): Promise<void> {
+  return copyText(joinLines(lines), {
+    success: "Output copied",
+    failure: "The output couldn't be copied. It may be too long.",
+  });
 }
 
 export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
   const services = useServices();
   const runs = getRunStore(services);
-  const projectState = useOpenProject(projectId);
+  const projectState = useProjectState(projectId);
   const isIdle = useRunStatus(projectId) === "idle";
 
   if (projectState.status === "notFound") {
@@ -78,12 +75,15 @@ export function ConsoleScreen({ projectId }: { projectId: string }): ReactNode {
 }
 
 function EmptyConsole({ projectId }: { projectId: string }): ReactNode {
-  const lastRun = useStore(getRunRecords(useServices()).store, (records) =>
-    records.find((record) => record.projectId === projectId),
-  );
+  const runRecords = getRunRecords(useServices());
+  const lastRun = findLastRun(useStore(runRecords.store), projectId);
+  // An interrupted run has no measured duration.
   const lastRunText = lastRun
-    ? `\nLast run: ${getStatusText(lastRun.status, lastRun.durationMs)}`
+    ? `\nLast run: ${getStatusText(lastRun.status, lastRun.durationMs || undefined)}`
     : "";
+
+  useEffect(() => void runRecords.load(), [runRecords]);
+
   return (
     <EmptyState
       icon={SquareTerminal}

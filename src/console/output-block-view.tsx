@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import type { SourceLocation } from "@/code-view/source-location";
 import { Text } from "@/components/ui/text";
 import { joinLines } from "./output/console-line";
-import { hasSameLines, type OutputBlock, type SourceLocation } from "./output/output-blocks";
+import { hasSameLines, type OutputBlock } from "./output/output-blocks";
 import { OutputText } from "./output-text";
 import { TracebackView } from "./traceback-view";
 

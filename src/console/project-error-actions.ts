@@ -1,10 +1,10 @@
 import { router } from "expo-router";
+import type { SourceLocation } from "@/code-view/source-location";
 import { showToast } from "@/components/ui/toast-store";
 import { applyFix, type Fix } from "@/explanations/fix";
 import type { SourceFile } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
 import type { Services } from "@/services/services";
-import type { SourceLocation } from "./output/output-blocks";
 
 let requestCount = 0;
 

@@ -1,16 +1,17 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { TextInput, View } from "react-native";
+import { type TextInput, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/components/ui/icon-button";
-import { themedInputProps, verbatimInputProps } from "@/components/ui/text-input-props";
+import { ThemedTextInput } from "@/components/ui/themed-text-input";
+import { verbatimInputProps } from "@/components/ui/verbatim-input-props";
 import { useServices } from "@/services/services-context";
 import { codeFontStyle } from "@/styles/code-text-style";
 import { colors } from "@/styles/tokens";
+import { revertSmartPunctuation } from "@/text/smart-punctuation";
 import type { ConsoleLine } from "./output/console-line";
 import { OutputText } from "./output-text";
 import { getRunStore } from "./run-store";
-import { revertSmartPunctuation } from "./smart-punctuation";
 
 interface PromptLineProps {
   /** The unfinished line, which holds the prompt. */
@@ -37,7 +38,7 @@ export function PromptLine({
     }
   }, [isAwaitingInput, line.id]);
 
-  function submit(): void {
+  function submitAnswer(): void {
     if (isAwaitingInput) {
       setText("");
       runs.submitInput(text);
@@ -56,8 +57,7 @@ export function PromptLine({
         </View>
       )}
       <View style={styles.field}>
-        <TextInput
-          {...themedInputProps}
+        <ThemedTextInput
           {...verbatimInputProps}
           ref={inputRef}
           aria-label="Program input"
@@ -71,16 +71,21 @@ export function PromptLine({
           submitBehavior="submit"
           value={text}
           onChangeText={(nextText) => setText(revertSmartPunctuation(text, nextText))}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitAnswer}
           style={[styles.input, codeFontStyle, { fontSize }]}
         />
-        <IconButton icon={CornerDownLeft} label="Send" color={colors.accent} onPress={submit} />
+        <IconButton
+          icon={CornerDownLeft}
+          label="Send"
+          color={colors.accent}
+          onPress={submitAnswer}
+        />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ radii, sizes, spacing }) => ({
+const styles = StyleSheet.create(({ radii, spacing }) => ({
   line: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -100,12 +105,7 @@ const styles = StyleSheet.create(({ radii, sizes, spacing }) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingVertical: 0,
     paddingLeft: spacing[12],
-    outlineStyle: "solid",
-    outlineWidth: 0,
     color: colors.accent,
   },
 }));

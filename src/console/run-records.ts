@@ -19,14 +19,20 @@ const runRecordSchema = z.object({
 
 export type RunRecord = z.infer<typeof runRecordSchema>;
 
+function endInterruptedRun(record: RunRecord): RunRecord {
+  const wasInterrupted = record.status === "running" || record.status === "awaitingInput";
+  return wasInterrupted ? { ...record, status: "stopped" } : record;
+}
+
+/** Call while the project is not running, when an unfinished record means that the app ended. */
+export function findLastRun(records: RunRecord[], projectId: string): RunRecord | undefined {
+  const record = records.find((candidate) => candidate.projectId === projectId);
+  return record && endInterruptedRun(record);
+}
+
 /** Puts `record` first. One run exists at a time, so any other unfinished record was interrupted. */
 export function putRunRecord(records: RunRecord[], record: RunRecord): RunRecord[] {
-  const olderRecords = records
-    .filter(({ id }) => id !== record.id)
-    .map((older): RunRecord => {
-      const wasInterrupted = older.status === "running" || older.status === "awaitingInput";
-      return wasInterrupted ? { ...older, status: "stopped" } : older;
-    });
+  const olderRecords = records.filter(({ id }) => id !== record.id).map(endInterruptedRun);
   return [record, ...olderRecords].slice(0, MAX_RECORD_COUNT);
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { SourceLocation } from "@/code-view/source-location";
 import { DrawingView } from "@/drawing/drawing-view";
 import { ExplanationCard } from "@/explanations/explanation-card";
 import type { Fix } from "@/explanations/fix";
-import type { SourceLocation } from "./output/output-blocks";
 import { SystemLine } from "./output-block-view";
 import { PromptLine } from "./prompt-line";
 import { isRunActive, type RunSession } from "./run-session";

@@ -1,3 +1,4 @@
+import { formatNumber } from "@/text/format-number";
 import type { ConsoleLine } from "./output/console-line";
 import type { RunSession } from "./run-session";
 
@@ -15,7 +16,7 @@ export function getVisibleLines({
 
 export function getDroppedLinesText(droppedLineCount: number): string {
   const subject = droppedLineCount === 1 ? "line was" : "lines were";
-  return `${droppedLineCount.toLocaleString("en-GB")} earlier ${subject} dropped to keep the output short.`;
+  return `${formatNumber(droppedLineCount)} earlier ${subject} dropped to keep the output short.`;
 }
 
 /** Returns the last lines, few enough to draw without virtualisation. */

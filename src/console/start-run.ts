@@ -26,8 +26,3 @@ export async function startRun(services: Services, request: RunRequest): Promise
   }
   return isAllowed;
 }
-
-/** Stops the session's run, if it is active, and discards its output. */
-export function closeSession(services: Services, sessionId: string): void {
-  getRunStore(services).resetSession(sessionId);
-}

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { SourceLocation } from "@/code-view/source-location";
 import { getCharacterWidth } from "@/styles/code-text-style";
 import { spacing } from "@/styles/tokens";
 import { OutputText } from "./output-text";
 import type { ConsoleLine } from "./output/console-line";
-import { type SourceLocation, splitIntoFrames } from "./output/output-blocks";
+import { splitIntoFrames } from "./output/output-blocks";
 import { wrapCaretLines } from "./output/wrap-carets";
 
 const HORIZONTAL_PADDING = spacing[12];

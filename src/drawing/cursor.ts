@@ -1,6 +1,6 @@
 import type { ShapePolygon, TurtleCommand } from "./drawing-command";
 
-/** One turtle as it appears on the paper. */
+/** One turtle as it appears on the canvas. */
 export interface Cursor {
   id: number;
   x: number;

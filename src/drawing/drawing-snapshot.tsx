@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { Card } from "@/components/ui/card";
 import type { Drawing } from "./drawing";
-import { FittedPaper } from "./fitted-paper";
+import { FittedCanvas } from "./fitted-canvas";
 import { Player } from "./player";
 
 interface DrawingSnapshotProps {
@@ -19,7 +19,7 @@ export function DrawingSnapshot({ drawing, commandCount }: DrawingSnapshotProps)
   );
   return (
     <Card>
-      <FittedPaper drawing={drawing} picture={picture} />
+      <FittedCanvas drawing={drawing} picture={picture} />
     </Card>
   );
 }

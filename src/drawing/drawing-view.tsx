@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import type { Drawing } from "./drawing";
-import { FittedPaper } from "./fitted-paper";
+import { FittedCanvas } from "./fitted-canvas";
 import { FullScreenDrawing } from "./full-screen-drawing";
 import { PlaybackButton } from "./playback-button";
 import { usePlayback } from "./use-playback";
@@ -31,7 +31,7 @@ export function DrawingView({ drawing }: { drawing: Drawing }): ReactNode {
         <PlaybackButton playback={playback} />
         <IconButton icon={Maximize2} label="Show drawing full screen" onPress={openFullScreen} />
       </View>
-      <FittedPaper drawing={drawing} picture={playback.picture} />
+      <FittedCanvas drawing={drawing} picture={playback.picture} />
       {(drawing.isLimitReached || playback.picture.isFull) && (
         <Text variant="meta" tone="muted" style={styles.notice}>
           This drawing is too big to show in full, so the rest is left out. Does a loop never end?

@@ -1,7 +1,7 @@
+import { parseJsonLines } from "@/text/parse-json";
 import { type Bounds, EMPTY_BOUNDS, includeCommand, isEmpty, measurePoints } from "./bounds";
 import { createCursor, type Cursor, rescaleCursors, updateCursor } from "./cursor";
 import { type DrawingCommand, drawingCommandSchema, getDurationMs } from "./drawing-command";
-import { parseJsonLines } from "./parse-json-lines";
 
 /** Equals the limit in the turtle package, which a program can bypass. */
 export const MAX_COMMAND_COUNT = 100_000;

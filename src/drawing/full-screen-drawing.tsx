@@ -14,7 +14,7 @@ import type { Drawing } from "./drawing";
 import { PlaybackButton } from "./playback-button";
 import { useLayoutSize } from "./use-layout-size";
 import type { Playback } from "./use-playback";
-import { ZoomablePaper } from "./zoomable-paper";
+import { ZoomableCanvas } from "./zoomable-canvas";
 
 const BUTTON_ZOOM = 2;
 
@@ -63,12 +63,12 @@ export function FullScreenDrawing({
             <PlaybackButton playback={playback} />
           </Header>
           <View
-            testID="full-screen-paper"
+            testID="full-screen-canvas"
             onLayout={handleLayout}
-            style={[styles.paper, { backgroundColor: picture.background }]}
+            style={[styles.canvas, { backgroundColor: picture.background }]}
           >
             {size && camera && (
-              <ZoomablePaper picture={picture} camera={camera} size={size} onMove={applyMove} />
+              <ZoomableCanvas picture={picture} camera={camera} size={size} onMove={applyMove} />
             )}
           </View>
           <Footer>
@@ -85,6 +85,6 @@ export function FullScreenDrawing({
 }
 
 const styles = StyleSheet.create(({ spacing }) => ({
-  paper: { flex: 1, overflow: "hidden" },
+  canvas: { flex: 1, overflow: "hidden" },
   zoomButtons: { flexDirection: "row", justifyContent: "center", gap: spacing[32] },
 }));

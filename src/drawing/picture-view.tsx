@@ -24,38 +24,38 @@ export function PictureView({ picture, camera, size }: PictureViewProps): ReactN
   const { layers, partialLine, cursors } = picture;
   // Keeps lines visible in a reduced drawing. A power of two changes, and re-renders, rarely.
   const minLineWidth = Math.max(1, 2 ** Math.round(Math.log2(0.6 / camera.scale)));
-  const sheetProps = { ...size, viewBox: formatViewBox(camera, size), minLineWidth };
+  const surfaceProps = { ...size, viewBox: formatViewBox(camera, size), minLineWidth };
   const lastIndex = Math.max(0, layers.length - 1);
   const recentIndex = lastIndex - (lastIndex % MAX_RECENT_LAYER_COUNT);
   return (
-    <View testID="drawing-picture" style={styles.sheet}>
-      <Sheet {...sheetProps} layers={layers.slice(0, recentIndex)} />
-      <Sheet {...sheetProps} layers={layers.slice(recentIndex, lastIndex)} />
-      <Sheet {...sheetProps} layers={layers.slice(lastIndex)}>
+    <View testID="drawing-picture" style={styles.surface}>
+      <Surface {...surfaceProps} layers={layers.slice(0, recentIndex)} />
+      <Surface {...surfaceProps} layers={layers.slice(recentIndex, lastIndex)} />
+      <Surface {...surfaceProps} layers={layers.slice(lastIndex)}>
         {partialLine && <FigureView figure={partialLine} minLineWidth={minLineWidth} />}
         {cursors.map((cursor) => (
           <CursorView key={cursor.id} cursor={cursor} />
         ))}
-      </Sheet>
+      </Surface>
     </View>
   );
 }
 
-interface SheetProps extends Size {
+interface SurfaceProps extends Size {
   viewBox: string;
   minLineWidth: number;
   layers: Layer[];
   children?: ReactNode;
 }
 
-// Memoised, so that a frame neither reconciles nor repaints the sheets that have not changed.
-const Sheet = memo(function Sheet(props: SheetProps): ReactNode {
+// Memoised, so that a frame neither reconciles nor repaints the surfaces that have not changed.
+const Surface = memo(function Surface(props: SurfaceProps): ReactNode {
   const { layers, minLineWidth, children, ...svgProps } = props;
   if (layers.length === 0 && children === undefined) {
     return null;
   }
   return (
-    <View style={styles.sheet}>
+    <View style={styles.surface}>
       <Svg {...svgProps}>
         {layers.map((layer, index) => (
           <LayerView key={index} layer={layer} minLineWidth={minLineWidth} />
@@ -64,9 +64,9 @@ const Sheet = memo(function Sheet(props: SheetProps): ReactNode {
       </Svg>
     </View>
   );
-}, areSheetPropsEqual);
+}, areSurfacePropsEqual);
 
-function areSheetPropsEqual(previous: SheetProps, next: SheetProps): boolean {
+function areSurfacePropsEqual(previous: SurfaceProps, next: SurfaceProps): boolean {
   const { layers: previousLayers, ...previousOthers } = previous;
   const { layers: nextLayers, ...nextOthers } = next;
   return shallow(previousOthers, nextOthers) && shallow(previousLayers, nextLayers);
@@ -89,5 +89,5 @@ const LayerView = memo(function LayerView({ layer, minLineWidth }: LayerViewProp
 });
 
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
+  surface: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
 });

@@ -11,7 +11,7 @@ const FIGURES_PER_LAYER = 32;
 /** Consecutive figures. A layer keeps its identity until one of them changes. */
 export type Layer = (Figure | null)[];
 
-/** The state of the paper after some commands. Applying a command costs constant time. */
+/** The state of the canvas after some commands. Applying a command costs constant time. */
 export class Scene {
   background = "#ffffff";
   figureCount = 0;

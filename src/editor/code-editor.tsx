@@ -9,13 +9,14 @@ import {
   type Ref,
 } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LoadingState } from "@/components/ui/loading-state";
+import { useKeyboardHeight } from "@/components/ui/use-keyboard-height";
 import { useServices } from "@/services/services-context";
 import { getStorage } from "@/storage/storage";
 import type { EditorDocument } from "./editor-document";
@@ -50,7 +51,7 @@ export function CodeEditor({ ref, document, onRun }: CodeEditorProps): ReactNode
   const [isFindFocused, setIsFindFocused] = useState(false);
   const hasFailed = useStore(session.state, ({ status }) => status === "failed");
   const bottomInset = useSafeAreaInsets().bottom;
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   useImperativeHandle(
     ref,

@@ -1,5 +1,5 @@
-import { decodeUtf8 } from "@/projects/decode-utf8";
-import { formatCount } from "@/projects/format-count";
+import { decodeUtf8 } from "@/text/decode-utf8";
+import { formatCount } from "@/text/format-number";
 
 /** One native text view lays out its whole content at once, so a long file is cut. */
 const MAX_PREVIEW_LINE_COUNT = 200;

@@ -13,10 +13,11 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { openSheet } from "@/components/ui/sheet-store";
 import { Text } from "@/components/ui/text";
+import { getBaseName } from "@/projects/file-path";
 import type { DataFile } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
 import { shareFile } from "@/projects/share-project";
-import { useOpenProject } from "@/projects/use-open-project";
+import { useProjectState } from "@/projects/use-project-state";
 import { useServices } from "@/services/services-context";
 import type { Services } from "@/services/services";
 import { createDataFilePreview, formatFileSize, type DataFilePreview } from "./data-file-preview";
@@ -46,7 +47,7 @@ function openDataFile(services: Services, projectId: string, file: DataFile): vo
   const bytes = toByteArray(file.base64);
   const preview = createDataFilePreview(bytes);
   const outgoingFile = {
-    fileName: file.fileName.slice(file.fileName.lastIndexOf("/") + 1),
+    fileName: getBaseName(file.fileName),
     mimeType: preview.kind === "binary" ? "application/octet-stream" : "text/plain",
     bytes,
   };
@@ -90,7 +91,7 @@ function PreviewContent({ preview }: { preview: DataFilePreview }): ReactNode {
 
 function DataFileList({ projectId }: { projectId: string }): ReactNode {
   const services = useServices();
-  const state = useOpenProject(projectId);
+  const state = useProjectState(projectId);
   const dataFiles = state.status === "ready" ? state.project.dataFiles : [];
   if (dataFiles.length === 0) {
     return (

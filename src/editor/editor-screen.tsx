@@ -7,7 +7,7 @@ import { LoadingState } from "@/components/ui/loading-state";
 import { NotFoundScreen } from "@/components/ui/not-found-screen";
 import { Screen } from "@/components/ui/screen";
 import { getProjectStore } from "@/projects/project-store";
-import { useOpenProject } from "@/projects/use-open-project";
+import { useProjectState } from "@/projects/use-project-state";
 import { useServices } from "@/services/services-context";
 import { ProjectEditor } from "./project-editor";
 import type { LocationRequest } from "./use-active-file";
@@ -19,7 +19,7 @@ interface EditorScreenProps {
 
 export function EditorScreen({ projectId, location }: EditorScreenProps): ReactNode {
   const projects = getProjectStore(useServices());
-  const state = useOpenProject(projectId);
+  const state = useProjectState(projectId);
   switch (state.status) {
     case "ready":
       return (

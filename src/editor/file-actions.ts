@@ -1,24 +1,16 @@
-import { setStringAsync } from "expo-clipboard";
 import { confirmAction } from "@/components/ui/confirm-action";
+import { copyText } from "@/components/ui/copy-text";
 import { promptForText } from "@/components/ui/prompt-for-text";
+import { showNotice } from "@/components/ui/show-notice";
 import { showToast } from "@/components/ui/toast-store";
 import {
   findDeleteFileProblem,
   findFileCountProblem,
   findFileNameProblem,
 } from "@/projects/file-rules";
-import type { Outcome, Project, SourceFile } from "@/projects/project";
+import type { Project, SourceFile } from "@/projects/project";
 import type { ProjectStore } from "@/projects/project-store";
-import { showNotice } from "@/projects/show-notice";
-
-/** Returns the changed project, or shows the refusal and returns null. */
-function unwrapOutcome(outcome: Outcome<Project>): Project | null {
-  if (outcome.isOk) {
-    return outcome.value;
-  }
-  showToast(outcome.message, "error");
-  return null;
-}
+import { unwrapOutcome } from "@/projects/unwrap-outcome";
 
 function addMissingExtension(text: string): string {
   const name = text.trim();
@@ -92,11 +84,9 @@ export function makeEntryFile(projects: ProjectStore, project: Project, file: So
   }
 }
 
-export async function copyFile(file: SourceFile): Promise<void> {
-  const isCopied = await setStringAsync(file.content).catch(() => false);
-  if (isCopied) {
-    showToast(`Copied ${file.fileName}`, "success");
-  } else {
-    showToast(`Couldn't copy ${file.fileName}. Try again.`, "error");
-  }
+export function copyFile({ fileName, content }: SourceFile): Promise<void> {
+  return copyText(content, {
+    success: `Copied ${fileName}`,
+    failure: `Couldn't copy ${fileName}. Try again.`,
+  });
 }

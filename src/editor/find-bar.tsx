@@ -3,18 +3,19 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { Pressable, TextInput, View, type TextInputProps } from "react-native";
+import { Pressable, type TextInput, View, type TextInputProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { LiveText } from "@/components/ui/live-text";
-import { themedInputProps, verbatimInputProps } from "@/components/ui/text-input-props";
+import { ThemedTextInput } from "@/components/ui/themed-text-input";
 import { useIsLandscape } from "@/components/ui/use-is-landscape";
-import { revertSmartPunctuation } from "@/console/smart-punctuation";
+import { verbatimInputProps } from "@/components/ui/verbatim-input-props";
 import { codeFontStyle } from "@/styles/code-text-style";
 import { colors } from "@/styles/tokens";
+import { revertSmartPunctuation } from "@/text/smart-punctuation";
 import type { SearchCommand, SearchMatches } from "./editor-messages";
 import type { EditorSession } from "./editor-session";
 
@@ -59,7 +60,6 @@ export function FindBar({
   }
 
   const fieldProps: TextInputProps = {
-    ...themedInputProps,
     ...verbatimInputProps,
     submitBehavior: "submit",
     disableFullscreenUI: true,
@@ -72,7 +72,7 @@ export function FindBar({
     <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
       <View style={[styles.row, isLandscape && styles.landscapeRow]}>
         <View style={styles.field}>
-          <TextInput
+          <ThemedTextInput
             {...fieldProps}
             aria-label="Find in this file"
             placeholder="Find"
@@ -103,7 +103,7 @@ export function FindBar({
       </View>
       <View style={[styles.row, isLandscape && styles.landscapeRow]}>
         <View style={styles.field}>
-          <TextInput
+          <ThemedTextInput
             {...fieldProps}
             aria-label="Replace with"
             placeholder="Replace"
@@ -170,14 +170,8 @@ const styles = StyleSheet.create(({ fontSizes, radii, sizes, spacing, tintSurfac
   },
   input: {
     flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingVertical: 0,
     paddingLeft: spacing[12],
     paddingRight: spacing[4],
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    color: colors.text,
     fontSize: fontSizes.code,
   },
   count: { marginRight: spacing[8] },

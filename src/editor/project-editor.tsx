@@ -75,7 +75,7 @@ export const ProjectEditor = memo(function ProjectEditor({
     }
   }
 
-  function run(): void {
+  function runCode(): void {
     void leaveEditor(() => runProject(services, projectId));
   }
 
@@ -121,7 +121,7 @@ export const ProjectEditor = memo(function ProjectEditor({
             size="compact"
             icon={Play}
             isIconFilled
-            onPress={run}
+            onPress={runCode}
           />
         </Header>
         {!areTabsHidden && (
@@ -135,7 +135,7 @@ export const ProjectEditor = memo(function ProjectEditor({
         )}
       </View>
       <ActiveRunBar />
-      <CodeEditor ref={editorRef} document={document} onRun={run} />
+      <CodeEditor ref={editorRef} document={document} onRun={runCode} />
     </Screen>
   );
 }, arePropsEqual);

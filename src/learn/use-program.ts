@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useId } from "react";
-import { closeSession, startRun } from "@/console/start-run";
+import { getRunStore } from "@/console/run-store";
+import { startRun } from "@/console/start-run";
 import { ENTRY_FILE_NAME } from "@/content/content-types";
 import { createProgramFiles } from "@/content/create-program-files";
 import { useServices } from "@/services/services-context";
@@ -18,7 +19,10 @@ interface Program {
 export function useProgram(): Program {
   const services = useServices();
   const sessionId = useId();
-  const close = useCallback(() => closeSession(services, sessionId), [services, sessionId]);
+  const close = useCallback(
+    () => getRunStore(services).resetSession(sessionId),
+    [services, sessionId],
+  );
 
   useEffect(() => close, [close]);
 

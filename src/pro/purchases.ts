@@ -27,7 +27,7 @@ interface PurchasesOptions {
 }
 
 /** Treats a store adapter's exception as a refusal, which keeps the cached entitlement. */
-async function callStore<Value>(
+async function callBilling<Value>(
   request: () => Promise<BillingResult<Value>>,
 ): Promise<BillingResult<Value>> {
   try {
@@ -60,7 +60,7 @@ function createPurchases({ billing, entitlement, flushStorage }: PurchasesOption
       return null;
     }
     pendingAction.setState(action);
-    const result = await callStore(() => billing[action]());
+    const result = await callBilling(() => billing[action]());
     if (result.ok) {
       cacheAnswer(result.value);
     }
@@ -70,7 +70,7 @@ function createPurchases({ billing, entitlement, flushStorage }: PurchasesOption
 
   async function verifyEntitlement(): Promise<PurchaseOutcome> {
     const initialAnswerCount = cachedAnswerCount;
-    const result = await callStore(() => billing.verify());
+    const result = await callBilling(() => billing.verify());
     // A slow verification must not undo a purchase that completed after it began.
     if (cachedAnswerCount !== initialAnswerCount) {
       return entitlement.store.getState().pro ? "owned" : "notOwned";
@@ -83,7 +83,7 @@ function createPurchases({ billing, entitlement, flushStorage }: PurchasesOption
 
   return {
     pendingAction,
-    getPrice: () => callStore(() => billing.getProduct()),
+    getPrice: () => callBilling(() => billing.getProduct()),
     performAction,
     verifyEntitlement,
   };

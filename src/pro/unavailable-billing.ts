@@ -1,13 +1,13 @@
 import type { Billing, BillingResult } from "./billing";
 
-async function refuse(): Promise<BillingResult<never>> {
+async function refuseRequest(): Promise<BillingResult<never>> {
   return { ok: false, error: "refused" };
 }
 
 /** The billing of a build that has no store adapter. It never grants Pro. */
 export const unavailableBilling: Billing = {
-  getProduct: refuse,
-  buy: refuse,
-  restore: refuse,
-  verify: refuse,
+  getProduct: refuseRequest,
+  buy: refuseRequest,
+  restore: refuseRequest,
+  verify: refuseRequest,
 };

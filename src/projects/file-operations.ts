@@ -6,7 +6,13 @@ import {
   findFileNameProblem,
   isWithinFileSize,
 } from "./file-rules";
-import { accept, refuse, type Outcome, type Project, type SourceFile } from "./project";
+import {
+  createSuccess,
+  createRefusal,
+  type Outcome,
+  type Project,
+  type SourceFile,
+} from "./project";
 
 /**
  * Synchronous changes to an open project. Each returns the changed project or a refusal, and
@@ -49,7 +55,9 @@ export function createFileOperations({
   ): Outcome<Project> {
     return changeProject(projectId, (project) => {
       const file = project.files.find(({ id }) => id === fileId);
-      return file ? change(project, file) : refuse("That file is no longer in this project.");
+      return file
+        ? change(project, file)
+        : createRefusal("That file is no longer in this project.");
     });
   }
 
@@ -59,15 +67,15 @@ export function createFileOperations({
     problem: string | null,
   ): Outcome<Project> {
     return problem === null
-      ? accept({ ...project, files, updatedAt: getTimestamp() })
-      : refuse(problem);
+      ? createSuccess({ ...project, files, updatedAt: getTimestamp() })
+      : createRefusal(problem);
   }
 
   return {
     editFile: (projectId, fileId, content) =>
       changeFile(projectId, fileId, (project, file) => {
         if (content === file.content) {
-          return accept(project);
+          return createSuccess(project);
         }
         const problem = isWithinFileSize(content) ? null : FILE_TOO_LARGE_MESSAGE;
         return applyEdit(project, replaceFile(project, { ...file, content }), problem);
@@ -76,8 +84,8 @@ export function createFileOperations({
     setCursorLine: (projectId, fileId, cursorLine) =>
       changeFile(projectId, fileId, (project, file) =>
         cursorLine === file.cursorLine
-          ? accept(project)
-          : accept({ ...project, files: replaceFile(project, { ...file, cursorLine }) }),
+          ? createSuccess(project)
+          : createSuccess({ ...project, files: replaceFile(project, { ...file, cursorLine }) }),
       ),
 
     addFile: (projectId, fileName) =>
@@ -122,13 +130,13 @@ export function createFileOperations({
             );
             return unchangedFile ?? { id: createId(), fileName, base64 };
           });
-        return accept({ ...project, dataFiles });
+        return createSuccess({ ...project, dataFiles });
       }),
 
     deleteDataFile: (projectId, fileName) =>
       changeProject(projectId, (project) => {
         const dataFiles = project.dataFiles.filter((file) => file.fileName !== fileName);
-        return accept({ ...project, dataFiles });
+        return createSuccess({ ...project, dataFiles });
       }),
   };
 }

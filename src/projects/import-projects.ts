@@ -1,15 +1,15 @@
 import { confirmAction } from "@/components/ui/confirm-action";
+import { showNotice } from "@/components/ui/show-notice";
 import { showToast } from "@/components/ui/toast-store";
 import type { Services } from "@/services/services";
 import { getStorage } from "@/storage/storage";
+import { formatCount } from "@/text/format-number";
 import type { ImportedProject } from "./archive/build-draft";
 import { ImportError } from "./archive/import-error";
 import { readPickedFiles } from "./archive/read-picked-files";
-import { formatCount } from "./format-count";
 import { openProjectInEditor } from "./open-project-in-editor";
 import type { Project } from "./project";
 import { getProjectStore } from "./project-store";
-import { showNotice } from "./show-notice";
 
 const NOT_SAVED_NOTE =
   "Not everything is saved yet. Free up some space on your phone before you close Pynook.";

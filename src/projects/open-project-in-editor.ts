@@ -1,9 +1,5 @@
 import { router } from "expo-router";
-
-interface SourceLocation {
-  fileName: string;
-  line: number;
-}
+import type { SourceLocation } from "@/code-view/source-location";
 
 export function openProjectInEditor(projectId: string, location?: SourceLocation): void {
   const locationParams = location && { file: location.fileName, line: location.line };

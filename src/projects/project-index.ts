@@ -33,6 +33,7 @@ function toSummary(id: string, details: ProjectDetails, fileCount: number): Proj
   return { id, name, origin, favourite, updatedAt, fileCount };
 }
 
+/** ISO timestamps sort as text, which is cheaper than parsing both in each comparison. */
 function sortByLastEdit(summaries: ProjectSummary[]): ProjectSummary[] {
   return summaries.sort(
     (left, right) =>
@@ -84,7 +85,7 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
   }
 
   /** The record keys decide which projects exist; the index only caches their summaries. */
-  async function reconcile(
+  async function reconcileSummaries(
     indexed: ProjectSummary[],
     keys: readonly string[],
   ): Promise<ProjectSummary[]> {
@@ -114,7 +115,8 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
       storage.listKeys().catch(() => null),
     ]);
     savedSummaries = result.status === "found" ? result.value : [];
-    const summaries = keys === null ? savedSummaries : await reconcile(savedSummaries, keys);
+    const summaries =
+      keys === null ? savedSummaries : await reconcileSummaries(savedSummaries, keys);
     const earlySummaries = store.getState();
     store.setState(
       earlySummaries.length === 0
@@ -130,7 +132,7 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
     return loadPromise;
   }
 
-  async function save(): Promise<void> {
+  async function saveIndex(): Promise<void> {
     await load();
     const summaries = store.getState();
     await storage.write(storageKeys.projectIndex, summaries);
@@ -139,7 +141,7 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
 
   function scheduleSave(): void {
     if (store.getState() !== savedSummaries) {
-      storage.schedule(storageKeys.projectIndex, save);
+      storage.schedule(storageKeys.projectIndex, saveIndex);
     }
   }
 
@@ -149,9 +151,9 @@ export function createProjectIndex(storage: Storage, getTimestamp: () => string)
 
   function put(project: Project): void {
     const summaries = store.getState();
-    const position = summaries.findIndex(({ id }) => id === project.id);
-    const current = summaries[position];
-    if (current && isSummaryCurrent(current, project, summaries[position - 1])) {
+    const summaryIndex = summaries.findIndex(({ id }) => id === project.id);
+    const current = summaries[summaryIndex];
+    if (current && isSummaryCurrent(current, project, summaries[summaryIndex - 1])) {
       return;
     }
     const summary = toSummary(project.id, project, project.files.length);

@@ -4,10 +4,10 @@ import { getProjectKey } from "@/storage/keys";
 import { getStorage, type Storage } from "@/storage/storage";
 import { createFileOperations, type FileOperations, type ProjectChange } from "./file-operations";
 import {
-  accept,
+  createSuccess,
   buildProject,
   getEntryFile,
-  refuse,
+  createRefusal,
   type Outcome,
   type Project,
   type ProjectDraft,
@@ -98,7 +98,7 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     );
   }
 
-  async function save(projectId: string): Promise<void> {
+  async function saveProject(projectId: string): Promise<void> {
     const project = getProject(projectId);
     if (project === null) {
       return;
@@ -113,22 +113,25 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     index.scheduleSave();
   }
 
-  function commit(project: Project, saveState: SaveState): void {
+  function commitProject(project: Project, saveState: SaveState): void {
     getEntry(project.id).state.setState({ status: "ready", project, saveState }, true);
     index.put(project);
-    storage.schedule(getProjectKey(project.id), () => save(project.id));
+    storage.schedule(getProjectKey(project.id), () => saveProject(project.id));
   }
 
   function changeProject(projectId: string, change: ProjectChange): Outcome<Project> {
     const state = getEntry(projectId).state.getState();
     if (state.status !== "ready") {
-      return refuse(NOT_FOUND_MESSAGE);
+      return createRefusal(NOT_FOUND_MESSAGE);
     }
     const outcome = change(state.project);
     if (outcome.isOk && outcome.value !== state.project) {
       // A cursor move is saved too, but only an edit is shown as "saving".
       const isEdit = outcome.value.updatedAt !== state.project.updatedAt;
-      commit(outcome.value, isEdit && state.saveState === "saved" ? "saving" : state.saveState);
+      commitProject(
+        outcome.value,
+        isEdit && state.saveState === "saved" ? "saving" : state.saveState,
+      );
     }
     return outcome;
   }
@@ -137,14 +140,16 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     await index.load();
     const summary = index.find(projectId);
     if (summary === undefined) {
-      return refuse(NOT_FOUND_MESSAGE);
+      return createRefusal(NOT_FOUND_MESSAGE);
     }
     const { name, origin, favourite, updatedAt } = summary;
     const details = { name, origin, originRef: null, favourite, createdAt: updatedAt, updatedAt };
     try {
-      return accept(getProject(projectId) ?? (await readProject(storage, projectId, details)));
+      return createSuccess(
+        getProject(projectId) ?? (await readProject(storage, projectId, details)),
+      );
     } catch {
-      return refuse(`"${name}" couldn't be read. It hasn't been changed, so try again.`);
+      return createRefusal(`"${name}" couldn't be read. It hasn't been changed, so try again.`);
     }
   }
 
@@ -154,12 +159,12 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     // During the read, another call may have opened and edited the project, or deleted it.
     const openProject = getProject(projectId);
     if (openProject !== null) {
-      return accept(openProject);
+      return createSuccess(openProject);
     }
     const summary = index.find(projectId);
     if (summary === undefined) {
       entry.state.setState({ status: "notFound" }, true);
-      return refuse(NOT_FOUND_MESSAGE);
+      return createRefusal(NOT_FOUND_MESSAGE);
     }
     if (!outcome.isOk) {
       entry.state.setState({ status: "unreadable" }, true);
@@ -171,13 +176,13 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     entry.state.setState({ status: "ready", project, saveState: "saved" }, true);
     index.put(project);
     index.scheduleSave();
-    return accept(project);
+    return createSuccess(project);
   }
 
   function create(draft: ProjectDraft): Project {
     const name = getUniqueName(draft.name);
     const project = buildProject({ ...draft, name }, createId, getTimestamp());
-    commit(project, "saving");
+    commitProject(project, "saving");
     void storage.flush();
     return project;
   }
@@ -196,8 +201,8 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     return changeDetails(projectId, (project) => {
       const problem = findProjectNameProblem(name);
       return problem === null
-        ? accept({ ...project, name: getUniqueName(name, projectId) })
-        : refuse(problem);
+        ? createSuccess({ ...project, name: getUniqueName(name, projectId) })
+        : createRefusal(problem);
     });
   }
 
@@ -208,7 +213,7 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     }
     const { name, origin, originRef, files, dataFiles } = outcome.value;
     const entryFileName = getEntryFile(outcome.value).fileName;
-    return accept(create({ name, origin, originRef, files, dataFiles, entryFileName }));
+    return createSuccess(create({ name, origin, originRef, files, dataFiles, entryFileName }));
   }
 
   function remove(projectId: string): Promise<void> {
@@ -234,7 +239,7 @@ export function createProjectStore(options: ProjectStoreOptions): ProjectStore {
     rename,
     duplicate,
     setFavourite: (projectId, favourite) =>
-      changeDetails(projectId, (project) => accept({ ...project, favourite })),
+      changeDetails(projectId, (project) => createSuccess({ ...project, favourite })),
     remove,
   };
 }

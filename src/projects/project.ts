@@ -44,11 +44,11 @@ export interface ProjectDraft extends Partial<ProjectDetails> {
 /** A refusal's `message` is a sentence for the user. */
 export type Outcome<Value> = { isOk: true; value: Value } | { isOk: false; message: string };
 
-export function accept<Value>(value: Value): Outcome<Value> {
+export function createSuccess<Value>(value: Value): Outcome<Value> {
   return { isOk: true, value };
 }
 
-export function refuse(message: string): Outcome<never> {
+export function createRefusal(message: string): Outcome<never> {
   return { isOk: false, message };
 }
 

@@ -3,6 +3,7 @@ import { showToast } from "@/components/ui/toast-store";
 import type { Services } from "@/services/services";
 import { findProjectNameProblem } from "./project-name";
 import { getProjectStore } from "./project-store";
+import { unwrapOutcome } from "./unwrap-outcome";
 
 export async function promptRenameProject(
   services: Services,
@@ -19,10 +20,8 @@ export async function promptRenameProject(
   if (name === null) {
     return;
   }
-  const outcome = await getProjectStore(services).rename(projectId, name);
-  if (!outcome.isOk) {
-    showToast(outcome.message, "error");
-  } else if (outcome.value.name !== name.trim()) {
-    showToast(`That name is taken, so this project is now "${outcome.value.name}".`);
+  const project = unwrapOutcome(await getProjectStore(services).rename(projectId, name));
+  if (project !== null && project.name !== name.trim()) {
+    showToast(`That name is taken, so this project is now "${project.name}".`);
   }
 }

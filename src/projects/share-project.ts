@@ -6,6 +6,7 @@ import type { Services } from "@/services/services";
 import { toPortableName, writeArchive } from "./archive/write-archive";
 import type { Project } from "./project";
 import { getProjectStore } from "./project-store";
+import { unwrapOutcome } from "./unwrap-outcome";
 
 function showShareFailure(fileName: string): void {
   showToast(`Couldn't share ${fileName}. Check that your phone has free space.`, "error");
@@ -38,10 +39,8 @@ export async function shareArchive(
 }
 
 export async function shareProject(services: Services, projectId: string): Promise<void> {
-  const project = await getProjectStore(services).read(projectId);
-  if (project.isOk) {
-    await shareArchive(services, `${toPortableName(project.value.name)}.zip`, [project.value]);
-  } else {
-    showToast(project.message, "error");
+  const project = unwrapOutcome(await getProjectStore(services).read(projectId));
+  if (project !== null) {
+    await shareArchive(services, `${toPortableName(project.name)}.zip`, [project]);
   }
 }

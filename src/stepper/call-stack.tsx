@@ -5,7 +5,8 @@ import { DividedCard } from "@/components/ui/card";
 import { CodeText } from "@/components/ui/code-text";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
-import { formatNumber, formatFrameName } from "./describe-step";
+import { formatNumber } from "@/text/format-number";
+import { formatFrameName } from "./describe-step";
 import type { StackEntry, Step } from "./trace";
 
 interface CallStackProps {

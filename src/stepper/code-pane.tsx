@@ -5,11 +5,10 @@ import { CodeLine } from "@/code-view/code-line";
 import { type CodeToken, highlightPython } from "@/code-view/highlight-python";
 import { Text } from "@/components/ui/text";
 import type { ProgramFile } from "@/runner/python-runner";
+import { getCharacterWidth } from "@/styles/code-text-style";
 import { CODE_LINE_HEIGHT_RATIO, fontSizes, spacing } from "@/styles/tokens";
-import type { SourceLocation } from "./describe-step";
+import type { StepLocation } from "./describe-step";
 
-/** The advance of a JetBrains Mono character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 /** The width of a row beyond its characters. */
 const ROW_PADDING = 56;
 const MAX_COLUMN_COUNT = 400;
@@ -37,7 +36,7 @@ function createListing(content: string): Listing {
 
 interface CodePaneProps {
   files: ProgramFile[];
-  location: SourceLocation;
+  location: StepLocation;
   hasFailed: boolean;
   /** Null makes the pane a column of full height. */
   maxHeight: number | null;
@@ -69,7 +68,7 @@ export function CodePane({ files, location, hasFailed, maxHeight }: CodePaneProp
             currentLine={location.line}
             hasFailed={hasFailed}
             rowHeight={rowHeight}
-            characterWidth={fontSizes.code * CHARACTER_WIDTH_RATIO * fontScale}
+            characterWidth={getCharacterWidth(fontSizes.code * fontScale)}
           />
         ) : (
           <Text tone="muted" style={styles.fileName}>

@@ -1,4 +1,5 @@
 import type { RunResult } from "@/runner/python-runner";
+import { formatNumber } from "@/text/format-number";
 import type { Frame, StackEntry, Step } from "./trace";
 import { formatValue } from "./trace-value";
 
@@ -9,7 +10,7 @@ export interface StepDescription {
   exceptionText?: string;
 }
 
-export interface SourceLocation {
+export interface StepLocation {
   fileName: string;
   line: number | null;
 }
@@ -19,10 +20,6 @@ const ANONYMOUS_FRAME_NAMES = new Map([
   ["<genexpr>", "generator"],
 ]);
 
-export function formatNumber(count: number): string {
-  return count.toLocaleString("en-GB");
-}
-
 export function formatFrameName({ kind, name, fileName }: Frame): string {
   if (kind === "module") {
     return fileName;
@@ -30,11 +27,11 @@ export function formatFrameName({ kind, name, fileName }: Frame): string {
   return kind === "class" ? `class ${name}` : (ANONYMOUS_FRAME_NAMES.get(name) ?? `${name}()`);
 }
 
-export function getEntryLocation({ frame, line }: StackEntry): SourceLocation {
+export function getEntryLocation({ frame, line }: StackEntry): StepLocation {
   return { fileName: frame.fileName, line };
 }
 
-export function getStepLocation({ event, stack }: Step): SourceLocation {
+export function getStepLocation({ event, stack }: Step): StepLocation {
   // A syntax error in an imported file is on a line that never ran, so no frame has it.
   if (event.kind === "end" && event.result.errorFile !== null) {
     return { fileName: event.result.errorFile, line: event.result.errorLine };

@@ -1,6 +1,6 @@
 import { appendDrawingCommands, type Drawing } from "@/drawing/drawing";
-import { parseJsonLines } from "@/drawing/parse-json-lines";
 import type { RunResult } from "@/runner/python-runner";
+import { parseJsonLines } from "@/text/parse-json";
 import {
   type Frame,
   MAX_MEAN_LINE_LENGTH,

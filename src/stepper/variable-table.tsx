@@ -10,7 +10,7 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
 import { getCharacterWidth } from "@/styles/code-text-style";
 import { fontSizes, sizes, spacing } from "@/styles/tokens";
-import { formatNumber } from "./describe-step";
+import { formatNumber } from "@/text/format-number";
 import { formatValue } from "./trace-value";
 import { describeRow, isExpandable, type ValueRow, type VariableRow } from "./variable-rows";
 

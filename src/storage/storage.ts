@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { showToast } from "@/components/ui/toast-store";
 import { memoizeByServices } from "@/services/memoize-by-services";
+import { parseJson } from "@/text/parse-json";
 import type { KeyValueStore } from "./key-value-store";
 import { getRecoveryKey } from "./keys";
 import { createWriteQueue, type WriteQueue } from "./write-queue";
@@ -11,7 +12,7 @@ const WRITE_PROBLEM_MESSAGE =
   "Couldn't save your changes. Pynook will keep trying. Check that your phone has free space.";
 
 /** "invalid": the value failed validation. "failed": the store rejected, and may work later. */
-export type ReadResult<Value> =
+type ReadResult<Value> =
   | { status: "found"; value: Value }
   | { status: "missing" | "invalid" | "failed" };
 
@@ -34,12 +35,12 @@ interface StorageOptions {
   onProblem: (message: string) => void;
 }
 
-export function parseJson<Value>(json: string, schema: z.ZodType<Value>): ReadResult<Value> {
-  try {
-    return { status: "found", value: schema.parse(JSON.parse(json)) };
-  } catch {
-    return { status: "invalid" };
+function toReadResult<Value>(json: string | null, schema: z.ZodType<Value>): ReadResult<Value> {
+  if (json === null) {
+    return { status: "missing" };
   }
+  const value = parseJson(json, schema);
+  return value === undefined ? { status: "invalid" } : { status: "found", value };
 }
 
 export function createStorage({ keyValueStore, createId, onProblem }: StorageOptions): Storage {
@@ -57,8 +58,7 @@ export function createStorage({ keyValueStore, createId, onProblem }: StorageOpt
     json: string | null,
     schema: z.ZodType<Value>,
   ): ReadResult<Value> {
-    const result: ReadResult<Value> =
-      json === null ? { status: "missing" } : parseJson(json, schema);
+    const result = toReadResult(json, schema);
     if (result.status === "invalid") {
       markUnreadable(key);
     } else {

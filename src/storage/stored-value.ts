@@ -54,7 +54,7 @@ export function createStoredValue<Value>({
     return true;
   }
 
-  async function save(): Promise<void> {
+  async function saveValue(): Promise<void> {
     if (!(await load())) {
       throw new Error(`Key ${key} could not be read, so it is not overwritten`);
     }
@@ -66,7 +66,7 @@ export function createStoredValue<Value>({
       earlyTransforms.push(transform);
     }
     store.setState(transform(store.getState()), true);
-    storage.schedule(key, save);
+    storage.schedule(key, saveValue);
   }
 
   return { store, load, update };

@@ -12,10 +12,10 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { getContent, getContentIcon } from "@/content/bundled-content";
 import { ENTRY_FILE_NAME, type Template } from "@/content/content-types";
-import { formatCount } from "@/projects/format-count";
 import { promptNewProject } from "@/projects/prompt-new-project";
 import { useServices } from "@/services/services-context";
 import { fontSizes } from "@/styles/tokens";
+import { formatCount } from "@/text/format-number";
 import { KIND_APPEARANCES } from "./template-kinds";
 
 export function TemplateScreen({ templateId }: { templateId: string }): ReactNode {

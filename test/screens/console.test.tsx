@@ -219,3 +219,19 @@ test("the Console of a deleted project shows the not-found screen", async () => 
 
   expect(screen.getByText("Project not found")).toBeOnTheScreen();
 });
+
+test.each([
+  ["a finished run", [DONE], "Finished · 0.01 s"],
+  ["a run that the end of the app interrupted", [], "Stopped"],
+])("after a restart, the empty Console names %s", async (_name, script, expectedStatus) => {
+  const { services, projectId } = await runProject(script);
+  await advanceTime(1000);
+  screen.unmount();
+
+  await renderApp(
+    createFakeServices({ keyValueStore: services.keyValueStore }),
+    `/console/${projectId}`,
+  );
+
+  expect(screen.getByText(new RegExp(`Last run: ${expectedStatus}$`))).toBeOnTheScreen();
+});

@@ -47,7 +47,7 @@ test("skips to the end of the animation", async () => {
 test("zooms in the full-screen view", async () => {
   await runDrawing(SLOW_CORNER);
   await pressButton("Show drawing full screen");
-  fireEvent(screen.getByTestId("full-screen-paper"), "layout", LAYOUT_EVENT);
+  fireEvent(screen.getByTestId("full-screen-canvas"), "layout", LAYOUT_EVENT);
   await pressButton("Zoom in");
   expect(screen.getByText("Zoom 200%")).toBeOnTheScreen();
   await pressButton("Fit to screen");

@@ -1,6 +1,6 @@
 import type { Extension } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
-import { revertSmartPunctuation } from "@/console/smart-punctuation";
+import { revertSmartPunctuation } from "@/text/smart-punctuation";
 import { insertSymbol } from "./commands";
 
 /**

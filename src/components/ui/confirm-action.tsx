@@ -19,7 +19,7 @@ export function confirmAction({
   isDestructive = false,
 }: Confirmation): Promise<boolean> {
   return new Promise((resolve) => {
-    function confirm(): void {
+    function handleConfirm(): void {
       resolve(true);
       closeSheet();
     }
@@ -36,7 +36,7 @@ export function confirmAction({
             <Button
               label={confirmLabel}
               variant={isDestructive ? "destructive" : "primary"}
-              onPress={confirm}
+              onPress={handleConfirm}
             />
           </ButtonRow>
         </>

@@ -29,7 +29,7 @@ export function openMenu({ title, items }: { title: string; items: MenuItem[] })
 }
 
 function MenuRow({ item }: { item: MenuItem }): ReactNode {
-  function select(): void {
+  function selectItem(): void {
     const isRepeatedTap = !sheetStore.getState().isOpen;
     if (!isRepeatedTap) {
       closeSheet();
@@ -40,7 +40,7 @@ function MenuRow({ item }: { item: MenuItem }): ReactNode {
     <Pressable
       role="button"
       aria-label={item.detail === undefined ? item.label : `${item.label}, ${item.detail}`}
-      onPress={select}
+      onPress={selectItem}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Icon icon={item.icon} />

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from "react";
-import { TextInput } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { codeFontStyle } from "@/styles/code-text-style";
-import { colors, fonts, fontSizes, radii, sizes, spacing } from "@/styles/tokens";
+import { colors, fonts, fontSizes, radii, spacing } from "@/styles/tokens";
 import { Button } from "./button";
 import { LiveText } from "./live-text";
 import { closeSheet, openSheet } from "./sheet-store";
 import { Text } from "./text";
-import { themedInputProps, verbatimInputProps } from "./text-input-props";
+import { ThemedTextInput } from "./themed-text-input";
+import { verbatimInputProps } from "./verbatim-input-props";
 
 interface TextPrompt {
   title: string;
@@ -24,7 +24,7 @@ interface TextPrompt {
 /** Resolves with the accepted text, or with null when the sheet is closed. */
 export function promptForText(prompt: TextPrompt): Promise<string | null> {
   return new Promise((resolve) => {
-    function accept(text: string): void {
+    function acceptText(text: string): void {
       resolve(text);
       closeSheet();
     }
@@ -32,7 +32,7 @@ export function promptForText(prompt: TextPrompt): Promise<string | null> {
       title: prompt.title,
       hasTextField: true,
       onClose: () => resolve(null),
-      content: <TextForm prompt={prompt} onAccept={accept} />,
+      content: <TextForm prompt={prompt} onAccept={acceptText} />,
     });
   });
 }
@@ -48,7 +48,7 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
   const errorMessage = wasSubmitted ? prompt.getErrorMessage(text) : null;
   const borderColor = errorMessage === null ? colors.accentFill : colors.error;
 
-  function submit(): void {
+  function submitText(): void {
     setWasSubmitted(true);
     if (prompt.getErrorMessage(text) === null) {
       onAccept(text);
@@ -60,8 +60,7 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
       <Text variant="meta" tone="muted" style={styles.label}>
         {prompt.label}
       </Text>
-      <TextInput
-        {...themedInputProps}
+      <ThemedTextInput
         {...(prompt.isCode && verbatimInputProps)}
         aria-label={prompt.label}
         autoFocus
@@ -72,13 +71,13 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
         placeholder={prompt.placeholder}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
         style={[styles.input, prompt.isCode && codeFontStyle, { borderColor }]}
       />
       <LiveText variant="meta" tone="error" style={styles.error}>
         {errorMessage ?? ""}
       </LiveText>
-      <Button label={prompt.submitLabel} variant="primary" onPress={submit} />
+      <Button label={prompt.submitLabel} variant="primary" onPress={submitText} />
     </>
   );
 }
@@ -86,14 +85,10 @@ function TextForm({ prompt, onAccept }: TextFormProps): ReactNode {
 const styles = StyleSheet.create({
   label: { marginBottom: spacing[6] },
   input: {
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing[12],
     borderRadius: radii.card,
     borderWidth: 1,
-    outlineStyle: "solid",
-    outlineWidth: 0,
     backgroundColor: colors.input,
-    color: colors.text,
     fontFamily: fonts.regular,
     fontSize: fontSizes.prose,
   },

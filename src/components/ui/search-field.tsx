@@ -1,11 +1,12 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
-import { themedInputProps, verbatimInputProps } from "./text-input-props";
+import { ThemedTextInput } from "./themed-text-input";
+import { verbatimInputProps } from "./verbatim-input-props";
 
 interface SearchFieldProps {
   /** The placeholder and accessibility label. */
@@ -19,8 +20,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   return (
     <View style={styles.field}>
       <Icon icon={Search} />
-      <TextInput
-        {...themedInputProps}
+      <ThemedTextInput
         {...verbatimInputProps}
         aria-label={label}
         placeholder={label}
@@ -36,7 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   );
 }
 
-const styles = StyleSheet.create(({ colors, fonts, fontSizes, radii, sizes, spacing }) => ({
+const styles = StyleSheet.create(({ colors, fonts, fontSizes, radii, spacing }) => ({
   field: {
     flexDirection: "row",
     alignItems: "center",
@@ -49,12 +49,7 @@ const styles = StyleSheet.create(({ colors, fonts, fontSizes, radii, sizes, spac
   },
   input: {
     flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    color: colors.text,
+    paddingHorizontal: 0,
     fontFamily: fonts.regular,
     fontSize: fontSizes.interface,
   },

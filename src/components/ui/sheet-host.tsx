@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, Pressable, useWindowDimensions, View } from "react-native";
-import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,8 +10,10 @@ import { useStore } from "zustand";
 import { colors, radii, sizes, spacing } from "@/styles/tokens";
 import { DoubleTapGuard } from "./double-tap-guard";
 import { IconButton } from "./icon-button";
+import { interceptBackButton } from "./intercept-back-button";
 import { closeSheet, removeSheet, type SheetRequest, sheetStore } from "./sheet-store";
 import { Text } from "./text";
+import { useKeyboardHeight } from "./use-keyboard-height";
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 /** A drag starts only vertically. On Android any other drag would cancel a horizontal scroll. */
@@ -48,7 +50,7 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
   const sideMargin = Math.max((width - sizes.maxSheetWidth) / 2, insets.left, insets.right);
   // The library's own avoidance waits for a show event, and Android sends none when the keyboard
   // was open before the sheet.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const bottomInset = Math.max(insets.bottom, sheet.hasTextField ? keyboardHeight : 0);
 
   // The sheet moves above the keyboard only for its own field; any other keyboard would cover it.
@@ -66,11 +68,7 @@ function Sheet({ sheet, sheetId, isOpen }: SheetProps): ReactNode {
       const timer = setTimeout(() => removeSheet(sheetId), ANIMATION.duration);
       return () => clearTimeout(timer);
     }
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
+    return interceptBackButton(closeSheet);
   }, [isOpen, sheetId]);
 
   return (

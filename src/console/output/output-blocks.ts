@@ -1,11 +1,7 @@
+import type { SourceLocation } from "@/code-view/source-location";
 import type { ConsoleLine } from "./console-line";
 
 const MAX_BLOCK_LINE_COUNT = 40;
-
-export interface SourceLocation {
-  fileName: string;
-  line: number;
-}
 
 /** Consecutive lines that are drawn as one text view. */
 export interface OutputBlock {

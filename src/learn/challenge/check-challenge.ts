@@ -18,7 +18,7 @@ export interface TestResult {
 
 export type CheckOutcome = "passed" | "failed" | "cancelled" | "runtimeUnavailable";
 
-interface CheckRequest {
+interface CheckOptions {
   runner: PythonRunner;
   code: string;
   tests: ChallengeTest[];
@@ -32,7 +32,7 @@ export function splitStdinLines(stdin: string): string[] {
 }
 
 /** Resolves with null when the runtime failed before the program could start. */
-async function runTest(request: CheckRequest, test: ChallengeTest): Promise<CompletedRun | null> {
+async function runTest(request: CheckOptions, test: ChallengeTest): Promise<CompletedRun | null> {
   const { runner, code, signal } = request;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasTimedOut = false;
@@ -73,7 +73,7 @@ function getVerdict(test: ChallengeTest, run: CompletedRun): TestResult["verdict
 }
 
 /** Runs `code` once for each test, in order. The caller must have acquired the runner. */
-export async function checkChallenge(request: CheckRequest): Promise<CheckOutcome> {
+export async function checkChallenge(request: CheckOptions): Promise<CheckOutcome> {
   let outcome: CheckOutcome = "passed";
   for (const test of request.tests) {
     if (request.signal.aborted) {

@@ -1,10 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useCallback } from "react";
-import { BackHandler, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
+import { interceptBackButton } from "@/components/ui/intercept-back-button";
 import { Text } from "@/components/ui/text";
 import { PromptScrollView } from "@/learn/prompt-scroll-view";
 import { spacing } from "@/styles/tokens";
@@ -18,15 +19,7 @@ interface OutputPanelProps {
 export function OutputPanel({ onClose, children }: OutputPanelProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useFocusEffect(useCallback(() => interceptBackButton(onClose), [onClose]));
 
   return (
     <View style={styles.panel}>

@@ -2,12 +2,12 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactNode, useState } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useKeyboardHeight } from "@/components/ui/use-keyboard-height";
 import type { Challenge } from "@/content/content-types";
 import { ProseBlockView } from "@/learn/prose/prose-block-view";
 import { sizes } from "@/styles/tokens";
@@ -31,7 +31,7 @@ export function TaskPanel(props: TaskPanelProps): ReactNode {
   const { challenge, isSolved, isBesideEditor, children } = props;
   const { height: windowHeight } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const isTyping = keyboardHeight > 0;
   // The keyboard collapses the task, and the learner's choice is kept for each keyboard state.
   const [isExpandedAtRest, setIsExpandedAtRest] = useState(true);

@@ -1,9 +1,10 @@
 import { fromByteArray } from "base64-js";
-import { decodeUtf8 } from "@/projects/decode-utf8";
+import { getBaseName } from "@/projects/file-path";
 import { MAX_FILE_BYTES, MAX_FILE_COUNT, toValidFileName } from "@/projects/file-rules";
 import { MAX_DATA_FILE_BYTES, MAX_DATA_FILE_COUNT } from "@/runner/data-file-limits";
 import { DEFAULT_ENTRY_FILE_NAME, type ProjectDraft } from "@/projects/project";
 import type { ProgramDataFile, ProgramFile } from "@/runner/python-runner";
+import { decodeUtf8 } from "@/text/decode-utf8";
 import { ImportError } from "./import-error";
 
 /** Notepad, mail apps and browsers save a script as "name.py.txt". */
@@ -27,10 +28,6 @@ export interface ImportedProject {
 interface ArchivedNames {
   sourceFileNames: string[];
   dataFileNames: string[];
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf("/") + 1);
 }
 
 function checkSourceLimits(projectName: string, sources: IncomingFile[]): void {

@@ -1,9 +1,9 @@
 import { strFromU8 } from "fflate";
 import { z } from "zod";
-import { parseJson } from "@/storage/storage";
+import { getDirectory, getBaseName } from "@/projects/file-path";
+import { parseJson } from "@/text/parse-json";
 import {
   buildDraft,
-  getBaseName,
   PYTHON_EXTENSION_PATTERN,
   type ImportedProject,
   type IncomingFile,
@@ -57,11 +57,6 @@ function isIgnored(path: string): boolean {
   return path.split("/").some((segment) => IGNORED_SEGMENT_PATTERN.test(segment));
 }
 
-/** Returns the prefix up to and including the last "/", or "" for a file at the root. */
-function getDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf("/") + 1);
-}
-
 function findCommonDirectory(files: IncomingFile[]): string {
   let directory = getDirectory(files[0]?.path ?? "");
   while (!files.every(({ path }) => path.startsWith(directory))) {
@@ -111,11 +106,11 @@ function readPlainProject(fileName: string, files: IncomingFile[]): ImportedProj
 function parseManifest(fileName: string, file: IncomingFile): Manifest {
   const json = strFromU8(file.getBytes());
   const manifest = parseJson(json, manifestSchema);
-  if (manifest.status === "found") {
-    return manifest.value;
+  if (manifest !== undefined) {
+    return manifest;
   }
   const isNewer =
-    parseJson(json, z.object({ version: z.number().gt(MANIFEST_VERSION) })).status === "found";
+    parseJson(json, z.object({ version: z.number().gt(MANIFEST_VERSION) })) !== undefined;
   throw new ImportError(
     isNewer
       ? `${fileName} was made by a newer version of Pynook. Update the app and try again.`

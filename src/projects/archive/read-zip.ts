@@ -68,7 +68,7 @@ export function readZip(fileName: string, bytes: Uint8Array): Zip {
     `${fileName} is damaged or isn't a zip file. Try downloading or zipping it again.`,
   );
 
-  function unzip(filter: (info: UnzipFileInfo) => boolean): Record<string, Uint8Array> {
+  function unzipEntries(filter: (info: UnzipFileInfo) => boolean): Record<string, Uint8Array> {
     // macOS writes UTF-8 names without setting the flag that says so.
     return unzipSync(bytes, { filter, filenameDecoder: (nameBytes) => strFromU8(nameBytes) });
   }
@@ -83,7 +83,7 @@ export function readZip(fileName: string, bytes: Uint8Array): Zip {
 
   const infos: UnzipFileInfo[] = [];
   const headers = runOrReportDamage(() => {
-    unzip((info) => {
+    unzipEntries((info) => {
       infos.push(info);
       return false;
     });
@@ -105,7 +105,7 @@ export function readZip(fileName: string, bytes: Uint8Array): Zip {
   function extract(names: string[]): Map<string, Uint8Array> {
     const nameSet = new Set(names);
     const contents = Object.entries(
-      runOrReportDamage(() => unzip(({ name }) => nameSet.has(name))),
+      runOrReportDamage(() => unzipEntries(({ name }) => nameSet.has(name))),
     );
     if (contents.some(([name, content]) => computeChecksum(content) !== checksums.get(name))) {
       throw damagedError;

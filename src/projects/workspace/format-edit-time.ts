@@ -1,4 +1,4 @@
-import { formatCount } from "@/projects/format-count";
+import { formatCount } from "@/text/format-number";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -7,27 +7,23 @@ import Trash from "lucide-react-native/icons/trash";
 import { confirmAction } from "@/components/ui/confirm-action";
 import { openMenu } from "@/components/ui/open-menu";
 import { showToast } from "@/components/ui/toast-store";
-import { formatCount } from "@/projects/format-count";
 import type { ProjectSummary } from "@/projects/project-index";
 import { getProjectStore, type ProjectStore } from "@/projects/project-store";
 import { promptRenameProject } from "@/projects/prompt-rename-project";
 import { shareProject } from "@/projects/share-project";
+import { unwrapOutcome } from "@/projects/unwrap-outcome";
 import type { Services } from "@/services/services";
+import { formatCount } from "@/text/format-number";
 
 async function duplicateProject(projects: ProjectStore, projectId: string): Promise<void> {
-  const outcome = await projects.duplicate(projectId);
-  if (outcome.isOk) {
-    showToast(`Created "${outcome.value.name}"`, "success");
-  } else {
-    showToast(outcome.message, "error");
+  const copy = unwrapOutcome(await projects.duplicate(projectId));
+  if (copy !== null) {
+    showToast(`Created "${copy.name}"`, "success");
   }
 }
 
 async function toggleFavourite(projects: ProjectStore, summary: ProjectSummary): Promise<void> {
-  const outcome = await projects.setFavourite(summary.id, !summary.favourite);
-  if (!outcome.isOk) {
-    showToast(outcome.message, "error");
-  }
+  unwrapOutcome(await projects.setFavourite(summary.id, !summary.favourite));
 }
 
 async function confirmDelete(projects: ProjectStore, summary: ProjectSummary): Promise<void> {

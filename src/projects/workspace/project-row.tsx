@@ -12,11 +12,11 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
-import { formatCount } from "@/projects/format-count";
 import { openProjectInEditor } from "@/projects/open-project-in-editor";
 import type { ContentMatch, SearchResult } from "@/projects/project-search";
 import { useServices } from "@/services/services-context";
 import { sizes, tints } from "@/styles/tokens";
+import { formatCount } from "@/text/format-number";
 import { openProjectMenu } from "./open-project-menu";
 
 const ORIGIN_TILES = {

@@ -9,12 +9,12 @@ export function useCurrentTime(): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useFocusEffect(
     useCallback(() => {
-      function refresh(): void {
+      function refreshTime(): void {
         setNowMs(Date.now());
       }
-      refresh();
-      const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
-      const subscription = AppState.addEventListener("change", refresh);
+      refreshTime();
+      const timer = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+      const subscription = AppState.addEventListener("change", refreshTime);
       return () => {
         clearInterval(timer);
         subscription.remove();

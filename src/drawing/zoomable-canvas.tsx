@@ -9,7 +9,7 @@ import type { Picture } from "./player";
 
 const DOUBLE_TAP_ZOOM = 2;
 
-interface ZoomablePaperProps {
+interface ZoomableCanvasProps {
   picture: Picture;
   camera: Camera;
   size: Size;
@@ -20,7 +20,7 @@ interface ZoomablePaperProps {
  * A gesture transforms the rendered picture on the UI thread. When it ends, `onMove` changes the
  * camera, and the picture is rendered again at full resolution.
  */
-export function ZoomablePaper({ picture, camera, size, onMove }: ZoomablePaperProps): ReactNode {
+export function ZoomableCanvas({ picture, camera, size, onMove }: ZoomableCanvasProps): ReactNode {
   const move = useSharedValue(NO_MOVE);
   const activeGestureCount = useSharedValue(0);
   const [centerX, centerY] = [size.width / 2, size.height / 2];

@@ -9,13 +9,13 @@ import { useLayoutSize } from "./use-layout-size";
 
 const MAX_HEIGHT = 420;
 
-interface FittedPaperProps {
+interface FittedCanvasProps {
   drawing: Drawing;
   picture: Picture;
 }
 
 /** Shows `picture` at the scale at which the whole of `drawing` fits. */
-export function FittedPaper({ drawing, picture }: FittedPaperProps): ReactNode {
+export function FittedCanvas({ drawing, picture }: FittedCanvasProps): ReactNode {
   const window = useWindowDimensions();
   const height = Math.round(Math.min(window.width * 0.8, window.height * 0.42, MAX_HEIGHT));
   const [size, handleLayout] = useLayoutSize();
@@ -26,11 +26,11 @@ export function FittedPaper({ drawing, picture }: FittedPaperProps): ReactNode {
       role="img"
       aria-label="Turtle drawing"
       onLayout={handleLayout}
-      style={[styles.paper, { height, backgroundColor: picture.background }]}
+      style={[styles.canvas, { height, backgroundColor: picture.background }]}
     >
       {size && camera && <PictureView picture={picture} camera={camera} size={size} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ paper: { overflow: "hidden" } });
+const styles = StyleSheet.create({ canvas: { overflow: "hidden" } });

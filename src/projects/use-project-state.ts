@@ -4,7 +4,7 @@ import { useServices } from "@/services/services-context";
 import { getProjectStore, type OpenProjectState } from "./project-store";
 
 /** Opens the project and returns its state. Call `open` on the store to retry an unreadable one. */
-export function useOpenProject(projectId: string): OpenProjectState {
+export function useProjectState(projectId: string): OpenProjectState {
   const projects = getProjectStore(useServices());
   useEffect(() => {
     void projects.open(projectId);

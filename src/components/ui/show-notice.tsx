@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Button } from "@/components/ui/button";
-import { closeSheet, openSheet } from "@/components/ui/sheet-store";
-import { Text } from "@/components/ui/text";
+import { Button } from "./button";
+import { closeSheet, openSheet } from "./sheet-store";
+import { Text } from "./text";
 
 const MAX_SENTENCE_COUNT = 25;
 

@@ -1,0 +1,5 @@
+export interface SourceLocation {
+  fileName: string;
+  /** Starts at 1. */
+  line: number;
+}
