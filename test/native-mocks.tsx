@@ -1,5 +1,6 @@
 // Replaces libraries whose native code does not exist under Jest. The app's own modules are real.
 import "@/styles/configure-unistyles";
+import { setKeyboardHeight } from "./set-keyboard-height";
 import { hideToast } from "@/components/ui/toast-store";
 import { sheetStore } from "@/components/ui/sheet-store";
 
@@ -25,5 +26,6 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }
 
 beforeEach(() => {
   hideToast();
+  setKeyboardHeight(0);
   sheetStore.setState(sheetStore.getInitialState());
 });

@@ -1,22 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { createFakeRunner, type ScriptStep } from "@test/fakes/runner";
+import { createTestStorage } from "@test/project-fixtures";
+import { createPrintStep, DONE } from "@test/run-scripts";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { createStorage } from "@/storage/storage";
 import { joinLines } from "./output/console-line";
 import { createRunRecords } from "./run-records";
 import { createRunStore, type RunRequest } from "./run-store";
 
-const PRINT_HI: ScriptStep = { event: "stdout", payload: "hi\n" };
+const PRINT_HI = createPrintStep("hi\n");
 const ASK_NAME: ScriptStep = { event: "inputRequest", prompt: "Name? " };
-const DONE: ScriptStep = { event: "done" };
 
 function createFixture() {
   const runner = createFakeRunner();
-  const keyValueStore = createFakeKeyValueStore();
-  const runRecords = createRunRecords(
-    createStorage({ keyValueStore, createId: randomUUID, onProblem() {} }),
-  );
+  const runRecords = createRunRecords(createTestStorage().storage);
   const runs = createRunStore({
     runner,
     runRecords,

@@ -31,13 +31,27 @@ test("keeps no command beyond the limit", () => {
   expect(appendDrawingCommands(drawing, toJsonLines([createLine(1, 1)]))).toBe(drawing);
 });
 
-test("measures lines with their width, and ignores the moves of a hidden turtle", () => {
+function measureMarks(commands: unknown[]) {
+  return appendDrawingCommands(null, toJsonLines(commands)).markBounds;
+}
+
+test("measures a line with its width", () => {
+  const pen = { op: "pen", turtle: 0, color: "#000000", fill: "none", width: 10 };
+
+  expect(measureMarks([pen, createLine(100, 0)])).toEqual({
+    left: -5,
+    top: -5,
+    right: 105,
+    bottom: 5,
+  });
+});
+
+test("does not measure the moves of a hidden turtle", () => {
   const commands = [
     { op: "move", turtle: 0, x: 100, y: 100, angle: 0, ms: 10 },
-    { op: "pen", turtle: 0, color: "#000000", fill: "none", width: 10 },
     createLine(200, 100),
     { op: "move", turtle: 0, x: -900, y: 0, angle: 0, ms: 10 },
   ];
-  const { markBounds } = appendDrawingCommands(null, toJsonLines(commands));
-  expect(markBounds).toEqual({ left: 95, top: 95, right: 205, bottom: 105 });
+
+  expect(measureMarks(commands)).toEqual({ left: 99.5, top: 99.5, right: 200.5, bottom: 100.5 });
 });

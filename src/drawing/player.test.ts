@@ -99,12 +99,16 @@ test("rescales what has been drawn when the world coordinates change", () => {
   expect(getFigures(picture)[0]?.points).toEqual([0, 0, 20, 30, 20, 30, 0, 0]);
 });
 
-test("stops at the figure limit, which cleared figures do not count towards", () => {
-  const dots = Array.from({ length: MAX_FIGURE_COUNT - 1 }, () => DOT);
-  const cleared = playToEnd([...dots, { op: "truncate", turtle: 0, count: 0 }, DOT, DOT]);
-  expect(cleared).toMatchObject({ isFull: false, layers: { length: 1 } });
-  expect(playToEnd([...dots, DOT, DOT])).toMatchObject({
-    isFull: true,
-    commandCount: MAX_FIGURE_COUNT,
-  });
+test("stops at the figure limit", () => {
+  const picture = playToEnd(Array(MAX_FIGURE_COUNT + 1).fill(DOT));
+
+  expect(picture).toMatchObject({ isFull: true, commandCount: MAX_FIGURE_COUNT });
+});
+
+test("cleared figures do not count towards the figure limit", () => {
+  const dots = Array(MAX_FIGURE_COUNT - 1).fill(DOT);
+
+  const picture = playToEnd([...dots, { op: "truncate", turtle: 0, count: 0 }, DOT, DOT]);
+
+  expect(picture).toMatchObject({ isFull: false, layers: { length: 1 } });
 });

@@ -28,14 +28,22 @@ test("launch reads the index and nothing else", async () => {
   expect(keyValueStore.writtenKeys).toEqual([]);
 });
 
-test("an edit moves its project to the top, and a rename or favourite does not", async () => {
+test("an edit moves its project to the top", async () => {
   const { projects, created, listNames } = await launchWithProjects("A", "B", "C");
-  const [first, second] = created;
-  await projects.open(first.id);
-  projects.editFile(first.id, first.files[0].id, "x = 1");
-  await projects.rename(second.id, "Renamed");
-  await projects.setFavourite(second.id, true);
-  expect(listNames()).toEqual(["A", "C", "Renamed"]);
+  const { id, files } = getValue(await projects.open(created[0].id));
+
+  projects.editFile(id, files[0].id, "x = 1");
+
+  expect(listNames()).toEqual(["A", "C", "B"]);
+});
+
+test("a rename or favourite keeps the order of the projects", async () => {
+  const { projects, created, listNames } = await launchWithProjects("A", "B", "C");
+
+  await projects.rename(created[1].id, "Renamed");
+  await projects.setFavourite(created[1].id, true);
+
+  expect(listNames()).toEqual(["C", "Renamed", "A"]);
 });
 
 test("an edit is written after 1 s: content, then record, then index", async () => {
@@ -83,10 +91,13 @@ test("a second open that finishes later does not discard an edit", async () => {
   expect(projects.getProject(id).files[0].content).toBe("edited");
 });
 
-test("rename keeps a project's own name and numbers another's", async () => {
+test.each([
+  ["its own name", "a", "a"],
+  ["another project's name", "B", "B (2)"],
+])("renaming a project to %s, %s, gives %s", async (_kind, name, expectedName) => {
   const { projects, created } = await launchWithProjects("A", "B");
-  expect(getValue(await projects.rename(created[0].id, "a")).name).toBe("a");
-  expect(getValue(await projects.rename(created[0].id, "B")).name).toBe("B (2)");
+
+  expect(getValue(await projects.rename(created[0].id, name)).name).toBe(expectedName);
 });
 
 test("duplicate copies the files, the entry file and the data files", async () => {

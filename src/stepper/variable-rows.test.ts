@@ -29,6 +29,9 @@ function describeRows(
 test("marks a change only at the step that made it", () => {
   expect(describeRows(["int", "14"], ["int", "4"])).toEqual(["x is 14, int, changed from 4"]);
   expect(describeRows(["int", "14"], ["int", "4"], 6)).toEqual(["x is 14, int"]);
+});
+
+test("marks a variable without a previous value as new", () => {
   expect(describeRows(["int", "14"], null)).toEqual(["x is 14, int, new"]);
 });
 

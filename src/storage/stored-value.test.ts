@@ -66,7 +66,7 @@ test.each(['["truncated', '{"wrong":"shape"}', ""])(
   },
 );
 
-test("an invalid value stays in place when its recovery copy cannot be written", async () => {
+test("an invalid value is not overwritten when its recovery copy cannot be written", async () => {
   const { list, storage, keyValueStore } = createList('["truncated');
   keyValueStore.isWriteFailing = (key) => key.includes("recovery");
   list.update(() => ["new"]);

@@ -31,13 +31,13 @@ export function createFakeEditorPage() {
 
   function sendMessage(message: PageMessage) {
     const recipient = listeners;
-    function deliver() {
+    function deliverMessage() {
       recipient?.onMessage(JSON.stringify(message));
     }
     if (latencyMs === 0) {
-      void Promise.resolve().then(deliver);
+      void Promise.resolve().then(deliverMessage);
     } else {
-      setTimeout(deliver, latencyMs);
+      setTimeout(deliverMessage, latencyMs);
     }
   }
 

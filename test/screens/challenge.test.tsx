@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { createFakeServices } from "@test/fakes/services";
 import { advanceTime, renderApp } from "@test/render-app";
+import { createErrorScript, createPrintStep, DONE } from "@test/run-scripts";
+import { setKeyboardHeight } from "@test/set-keyboard-height";
 import { pressButton } from "@test/press-button";
 import { findCourseItem, getCategoryItems } from "@/learn/bundled-course";
 import { TEST_TIMEOUT_MS } from "@/learn/challenge/check-challenge";
@@ -11,7 +12,7 @@ const challengeUrl = `/challenge/${challenge.id}`;
 const testCount = challenge.tests.length;
 
 function createPrintScript(text) {
-  return [{ event: "stdout", payload: text }, { event: "done" }];
+  return [createPrintStep(text), DONE];
 }
 
 /** Only the solution prints the expected output; any other code prints 0. */
@@ -67,18 +68,13 @@ test("only the first failing test shows its input", async () => {
 
 test("an error shows its traceback and leads to its line", async () => {
   const { editorPage, runner } = await openChallenge();
-  runner.setScript([
-    { event: "stderr", payload: "ZeroDivisionError: division by zero\n" },
-    {
-      event: "done",
-      result: {
-        status: "error",
-        errorType: "ZeroDivisionError",
-        errorFile: "main.py",
-        errorLine: 2,
-      },
-    },
-  ]);
+  runner.setScript(
+    createErrorScript("ZeroDivisionError: division by zero\n", {
+      errorType: "ZeroDivisionError",
+      errorFile: "main.py",
+      errorLine: 2,
+    }),
+  );
 
   await checkCode(editorPage, "x = 0\n1 / x");
   expect(screen.getByText("ZeroDivisionError: division by zero")).toBeOnTheScreen();
@@ -129,36 +125,40 @@ test("the next challenge is one tap away after solving", async () => {
   expect(editorPage.getContent()).toBe(nextChallenge.starterCode);
 });
 
-test("code is kept after a restart, and can be reset", async () => {
+async function restartWithDraft() {
   const { app, editorPage, keyValueStore } = await openChallenge();
   editorPage.setCode("draft = 1");
   await advanceTime(1000);
   app.unmount();
   const services = createFakeServices({ keyValueStore });
   await renderApp(services, challengeUrl);
-  expect(services.editorPage.getContent()).toBe("draft = 1");
+  return services;
+}
+
+test("code is kept after a restart", async () => {
+  const { editorPage } = await restartWithDraft();
+
+  expect(editorPage.getContent()).toBe("draft = 1");
+});
+
+test("Reset code replaces saved code with the starter code", async () => {
+  const { editorPage } = await restartWithDraft();
 
   await pressButton("More options");
   await pressButton("Reset code");
   await pressButton("Reset");
 
-  expect(services.editorPage.getContent()).toBe(challenge.starterCode);
+  expect(editorPage.getContent()).toBe(challenge.starterCode);
 });
 
 test("the keyboard collapses the task, and one tap shows it again", async () => {
-  const keyboardStateMock = jest.mocked(useKeyboardState);
-  const getClosedState = keyboardStateMock.getMockImplementation();
-  keyboardStateMock.mockImplementation((select) => select({ isVisible: true, height: 300 }));
-  try {
-    await openChallenge();
-    expect(screen.queryByText("Example input")).toBeNull();
+  setKeyboardHeight(300);
+  await openChallenge();
+  expect(screen.queryByText("Example input")).toBeNull();
 
-    await pressButton("Task");
+  await pressButton("Task");
 
-    expect(screen.getByText("Example input")).toBeOnTheScreen();
-  } finally {
-    keyboardStateMock.mockImplementation(getClosedState);
-  }
+  expect(screen.getByText("Example input")).toBeOnTheScreen();
 });
 
 test("hints come one at a time, and then the solution", async () => {

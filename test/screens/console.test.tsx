@@ -4,31 +4,11 @@ import { getPreferences } from "@/preferences/preferences-store";
 import { getProjectStore } from "@/projects/project-store";
 import { createFakeServices } from "@test/fakes/services";
 import { pressButton } from "@test/press-button";
-import { saveProjects, toFiles } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
+import { runProject } from "@test/run-project";
+import { createErrorScript, createPrintStep, GREETING_SCRIPT, DONE } from "@test/run-scripts";
 
-const PRINT_HI = { event: "stdout", payload: "hi\n" };
-const DONE = { event: "done" };
-const GREETING_SCRIPT = [
-  {
-    event: "inputRequest",
-    prompt: "Name? ",
-    onAnswer: (name) => [{ event: "stdout", payload: `Hi ${name}\n` }],
-  },
-  DONE,
-];
-
-async function runProject(script, code = "") {
-  const { keyValueStore, projectIds } = await saveProjects([
-    { name: "Hello", files: toFiles({ "main.py": code }) },
-  ]);
-  const services = createFakeServices({ keyValueStore });
-  services.runner.setScript(script);
-  await renderApp(services, `/project/${projectIds[0]}`);
-  await pressButton("Run");
-  await advanceTime(100);
-  return { services, projectId: projectIds[0] };
-}
+const PRINT_HI = createPrintStep("hi\n");
 
 function getOutput() {
   return within(screen.getByLabelText("Output"));
@@ -54,7 +34,7 @@ test("acceptance check 2: a new project runs and finishes", async () => {
 test("acceptance check 3: a run makes no request", async () => {
   const fetchSpy = jest.spyOn(globalThis, "fetch");
 
-  await runProject([{ event: "stdout", payload: "1\n2\n3\n" }, DONE]);
+  await runProject([createPrintStep("1\n2\n3\n"), DONE]);
 
   expect(getOutput().getByText("1\n2\n3")).toBeOnTheScreen();
   expect(fetchSpy).not.toHaveBeenCalled();
@@ -73,10 +53,7 @@ test("acceptance check 4: the answer to a prompt reaches the program", async () 
 test("acceptance check 5: tapping an error opens the Editor at its line", async () => {
   const traceback = `  File "main.py", line 4\n    if a < b\nSyntaxError: expected ':'\n`;
   const { services } = await runProject(
-    [
-      { event: "stderr", payload: traceback },
-      { event: "done", result: { status: "error" } },
-    ],
+    createErrorScript(traceback),
     "a = 1\nb = 2\nc = 3\nif a < b\n    print(c)\n",
   );
 

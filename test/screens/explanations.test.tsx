@@ -1,10 +1,9 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { getProjectStore } from "@/projects/project-store";
-import { createFakeServices } from "@test/fakes/services";
 import { grantPro } from "@test/grant-pro";
 import { pressButton } from "@test/press-button";
-import { saveProjects, toFiles } from "@test/project-fixtures";
-import { advanceTime, renderApp } from "@test/render-app";
+import { renderApp } from "@test/render-app";
+import { prepareProject, pressRun } from "@test/run-project";
 
 const NAME_ERROR = {
   status: "error",
@@ -28,24 +27,22 @@ const NAME_ERROR = {
   },
 };
 
-async function runProject({ isPro = true, result = NAME_ERROR, syntaxProblem = null } = {}) {
-  const files = toFiles({ "main.py": "total = 5\nprint(totl)" });
-  const { keyValueStore, projectIds } = await saveProjects([{ name: "Hello", files }]);
-  const services = createFakeServices({ keyValueStore });
+async function runFailingProject({ isPro = true, result = NAME_ERROR, syntaxProblem = null } = {}) {
+  const script = [{ event: "done", result: { ...result } }];
+  const { services, projectId } = await prepareProject(script, "total = 5\nprint(totl)");
   if (isPro) {
     await grantPro(services);
   }
-  services.runner.setScript([{ event: "done", result: { ...result } }]);
+
   services.runner.setSyntaxChecker(() => syntaxProblem);
-  const app = await renderApp(services, `/project/${projectIds[0]}`);
-  await pressButton("Run");
-  await advanceTime(100);
+  const app = await renderApp(services, `/project/${projectId}`);
+  await pressRun();
   const projects = getProjectStore(services);
   return {
     app,
-    getContent: () => projects.getProject(projectIds[0]).files[0].content,
+    getContent: () => projects.getProject(projectId).files[0].content,
     setContent: (content) =>
-      projects.editFile(projectIds[0], projects.getProject(projectIds[0]).files[0].id, content),
+      projects.editFile(projectId, projects.getProject(projectId).files[0].id, content),
   };
 }
 
@@ -54,7 +51,7 @@ function getCard() {
 }
 
 test("acceptance check 6: a free user's locked card opens the Paywall", async () => {
-  const { app } = await runProject({ isPro: false });
+  const { app } = await runFailingProject({ isPro: false });
   expect(screen.queryByText(/typo/)).toBeNull();
 
   await pressButton(/^Explanation, locked/);
@@ -63,7 +60,7 @@ test("acceptance check 6: a free user's locked card opens the Paywall", async ()
 });
 
 test("acceptance check 7: a Pro user's card names the undefined variable", async () => {
-  await runProject();
+  await runFailingProject();
 
   expect(getCard().getByText(/Python has no variable called totl\./)).toBeOnTheScreen();
   expect(getCard().getByText("Change line 2 of main.py")).toBeOnTheScreen();
@@ -71,7 +68,7 @@ test("acceptance check 7: a Pro user's card names the undefined variable", async
 });
 
 test("Apply fix changes the file and is not offered again", async () => {
-  const { getContent } = await runProject();
+  const { getContent } = await runFailingProject();
 
   await pressButton("Apply fix");
 
@@ -81,7 +78,7 @@ test("Apply fix changes the file and is not offered again", async () => {
 });
 
 test("Apply fix is refused after the line has changed", async () => {
-  const { getContent, setContent } = await runProject();
+  const { getContent, setContent } = await runFailingProject();
   await act(async () => setContent("total = 5\nprint(totl, 1)"));
 
   await pressButton("Apply fix");
@@ -91,7 +88,7 @@ test("Apply fix is refused after the line has changed", async () => {
 });
 
 test("a fix that does not compile is not offered", async () => {
-  await runProject({
+  await runFailingProject({
     syntaxProblem: { message: "invalid syntax", line: 2, column: 1, endLine: 2, endColumn: 2 },
   });
 
@@ -100,19 +97,19 @@ test("a fix that does not compile is not offered", async () => {
 });
 
 test("malformed facts leave the generic explanation", async () => {
-  await runProject({ result: { ...NAME_ERROR, errorFacts: { frames: "none" } } });
+  await runFailingProject({ result: { ...NAME_ERROR, errorFacts: { frames: "none" } } });
 
   expect(getCard().getByText(/Python doesn't know this name/)).toBeOnTheScreen();
 });
 
 test("a timeout is explained as an endless loop", async () => {
-  await runProject({ result: { status: "timedOut" } });
+  await runFailingProject({ result: { status: "timedOut" } });
 
   expect(getCard().getByText(/endless loop/)).toBeOnTheScreen();
 });
 
 test("a stopped run shows no card", async () => {
-  await runProject({ isPro: false, result: { status: "stopped" } });
+  await runFailingProject({ isPro: false, result: { status: "stopped" } });
 
   expect(screen.queryByText("Explanation")).toBeNull();
 });

@@ -4,20 +4,14 @@ import { createFakeServices } from "@test/fakes/services";
 import { pressButton } from "@test/press-button";
 import { getFileId } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
+import { pressRun } from "@test/run-project";
+import { createErrorScript } from "@test/run-scripts";
 import { openEditor } from "./editor/open-editor";
 
-function createErrorScript(stderr, result = {}) {
-  return [
-    { event: "stderr", payload: stderr },
-    { event: "done", result: { status: "error", ...result } },
-  ];
-}
-
-async function runProject(script) {
+async function runInEditor(script) {
   const editor = await openEditor();
   editor.services.runner.setScript(script);
-  await pressButton("Run");
-  await advanceTime(100);
+  await pressRun();
   return editor;
 }
 
@@ -35,7 +29,7 @@ test("two presses of the Editor's Run start one run and ask nothing", async () =
 });
 
 test("a traceback of a file that was renamed says so", async () => {
-  const { services, projectId } = await runProject(
+  const { services, projectId } = await runInEditor(
     createErrorScript('  File "money.py", line 1\nNameError\n'),
   );
   const projects = getProjectStore(services);
@@ -48,7 +42,7 @@ test("a traceback of a file that was renamed says so", async () => {
 });
 
 test("a traceback that the program printed itself leads to its line", async () => {
-  const { page } = await runProject(
+  const { page } = await runInEditor(
     createErrorScript('  File "/project/main.py", line 3, in <module>\nValueError\n'),
   );
 
@@ -59,7 +53,7 @@ test("a traceback that the program printed itself leads to its line", async () =
 });
 
 test("a program that exits with a code shows the code", async () => {
-  await runProject(createErrorScript("", { errorType: "SystemExit", errorMessage: "2" }));
+  await runInEditor(createErrorScript("", { errorType: "SystemExit", errorMessage: "2" }));
 
   expect(screen.getByText("Your program ended itself with exit code 2.")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "@test/fakes/services";
 import { advanceTime, renderApp } from "@test/render-app";
+import { GREETING_SCRIPT } from "@test/run-scripts";
 import { pressButton } from "@test/press-button";
 import { findCourseItem, getCategoryItems, getCourseItems } from "@/learn/bundled-course";
 import { recordActivity, resetProgress } from "@/learn/progress-store";
@@ -10,7 +11,7 @@ const lesson = findCourseItem("counting-with-range");
 const lessonUrl = `/lesson/${lesson.id}`;
 const loopItemCount = getCategoryItems("loops").length;
 
-async function search(text) {
+async function searchLessons(text) {
   fireEvent.changeText(screen.getByLabelText("Search lessons"), text);
   await advanceTime(250);
 }
@@ -66,7 +67,7 @@ describe("Learn", () => {
   test("a search result opens its lesson", async () => {
     await renderApp(createFakeServices(), "/learn");
 
-    await search("RANGE");
+    await searchLessons("RANGE");
     await pressButton(`${lesson.title}, Loops · Lesson ${lesson.number}`);
 
     expect(screen).toHavePathname(lessonUrl);
@@ -75,7 +76,7 @@ describe("Learn", () => {
   test("a search with no matches can be cleared", async () => {
     await renderApp(createFakeServices(), "/learn");
 
-    await search("zzzz");
+    await searchLessons("zzzz");
     expect(screen.getByText("No matches")).toBeOnTheScreen();
     await pressButton("Clear filter");
 
@@ -102,14 +103,7 @@ describe("Lesson", () => {
 
   test("a block runs its own code and answers input inline", async () => {
     const services = createFakeServices();
-    services.runner.setScript([
-      {
-        event: "inputRequest",
-        prompt: "Name? ",
-        onAnswer: (line) => [{ event: "stdout", payload: `Hi ${line}\n` }],
-      },
-      { event: "done" },
-    ]);
+    services.runner.setScript(GREETING_SCRIPT);
     await renderApp(services, lessonUrl);
 
     await pressBlockButton("Run", 1);

@@ -1,43 +1,20 @@
 // Behaviour that the browser preview cannot show: keyboards, scroll anchors and screen readers.
 import { fireEvent, screen } from "@testing-library/react-native";
+import { openEditor } from "./editor/open-editor";
 import { AccessibilityInfo, ScrollView } from "react-native";
-import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { fonts, spacing } from "@/styles/tokens";
 import { createFakeServices } from "@test/fakes/services";
 import { pressButton } from "@test/press-button";
-import { saveProjects, toFiles } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
+import { runProject } from "@test/run-project";
+import { createPrintStep, GREETING_SCRIPT, DONE } from "@test/run-scripts";
+import { setKeyboardHeight } from "@test/set-keyboard-height";
 
 const KEYBOARD_HEIGHT = 300;
-const DONE = { event: "done" };
-const PROMPT_SCRIPT = [{ event: "inputRequest", prompt: "Name? ", onAnswer: () => [] }, DONE];
-const LONG_OUTPUT_SCRIPT = [{ event: "stdout", payload: "line\n".repeat(2000) }, DONE];
 
-function setKeyboardHeight(height) {
-  const isVisible = height > 0;
-  useKeyboardState.mockImplementation((select) => select({ isVisible, height }));
-  KeyboardController.isVisible.mockReturnValue(isVisible);
-}
+const LONG_OUTPUT_SCRIPT = [createPrintStep("line\n".repeat(2000)), DONE];
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  setKeyboardHeight(0);
-});
-
-async function openProject(script = [DONE]) {
-  const { keyValueStore, projectIds } = await saveProjects([
-    { name: "Hello", files: toFiles({ "main.py": "" }) },
-  ]);
-  const services = createFakeServices({ keyValueStore });
-  services.runner.setScript(script);
-  await renderApp(services, `/project/${projectIds[0]}`);
-}
-
-async function runProject(script) {
-  await openProject(script);
-  await pressButton("Run");
-  await advanceTime(100);
-}
+beforeEach(() => void jest.clearAllMocks());
 
 function getAnchorIndex() {
   return screen.getByLabelText("Output").props.maintainVisibleContentPosition.minIndexForVisible;
@@ -46,7 +23,7 @@ function getAnchorIndex() {
 describe("the keyboard", () => {
   test("a naming sheet clears a keyboard that was already open", async () => {
     setKeyboardHeight(KEYBOARD_HEIGHT);
-    await openProject();
+    await openEditor();
 
     await pressButton("Add file");
 
@@ -56,14 +33,14 @@ describe("the keyboard", () => {
   });
 
   test("a program's input field takes focus when it joins the window", async () => {
-    await runProject(PROMPT_SCRIPT);
+    await runProject(GREETING_SCRIPT);
 
     expect(screen.getByLabelText("Program input")).toHaveProp("autoFocus", true);
   });
 
   test("output that grows in a challenge scrolls the focused field into view", async () => {
     const services = createFakeServices();
-    services.runner.setScript(PROMPT_SCRIPT);
+    services.runner.setScript(GREETING_SCRIPT);
     await renderApp(services, "/challenge/count-the-vowels");
     await pressButton("Run");
     const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
@@ -101,7 +78,7 @@ describe("the Console", () => {
   });
 
   test("draws bold output in the bold code font", async () => {
-    await runProject([{ event: "stdout", payload: "plain \u001B[1mbold\u001B[0m\n" }, DONE]);
+    await runProject([createPrintStep("plain \u001B[1mbold\u001B[0m\n"), DONE]);
 
     expect(screen.getByText("bold")).toHaveStyle({ fontFamily: fonts.codeBold });
   });
@@ -109,7 +86,7 @@ describe("the Console", () => {
 
 describe("a screen reader", () => {
   test("announces the end of a run", async () => {
-    await runProject(PROMPT_SCRIPT);
+    await runProject(GREETING_SCRIPT);
 
     await pressButton("Send");
     await advanceTime(100);

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "@test/fakes/services";
-import { advanceTime, renderApp } from "@test/render-app";
+import { pressControl, pressButton } from "@test/press-button";
+import { renderApp } from "@test/render-app";
 
 test.each(["Learn", "Templates", "Settings"])("the %s tab opens its screen", async (tabName) => {
   await renderApp();
 
-  fireEvent.press(screen.getByRole("tab", { name: tabName }));
-  await advanceTime();
+  await pressControl("tab", tabName);
 
   expect(screen.getByRole("heading", { name: tabName })).toBeOnTheScreen();
 });
@@ -20,8 +20,7 @@ test("an unknown link shows the not-found screen", async () => {
 test("the not-found screen leads to the Workspace", async () => {
   await renderApp(createFakeServices(), "/no/such/page");
 
-  fireEvent.press(screen.getByRole("button", { name: "Go to Workspace" }));
-  await advanceTime();
+  await pressButton("Go to Workspace");
 
   expect(screen.getByRole("heading", { name: "Workspace" })).toBeOnTheScreen();
 });

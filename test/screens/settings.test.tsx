@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { getProgress, recordActivity } from "@/learn/progress-store";
 import { getProjectStore } from "@/projects/project-store";
 import { createPickedFile } from "@test/fakes/file-transfer";
 import { createFakeServices } from "@test/fakes/services";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { saveProjects } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 import packageJson from "../../package.json";
@@ -16,11 +16,6 @@ async function openSettings(overrides) {
 async function restartApp({ app, services }) {
   app.unmount();
   return openSettings({ keyValueStore: services.keyValueStore });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function openSettingsWithWork() {

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openStepThrough } from "@/stepper/open-step-through";
 import type { ScriptStep } from "@test/fakes/runner";
 import { createFakeServices } from "@test/fakes/services";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { advanceTime, renderApp } from "@test/render-app";
+import { createPrintStep, DONE } from "@test/run-scripts";
 import { formatTraceLine, MAIN_FRAME } from "@test/trace-fixtures";
 
 const FILES = [
@@ -18,7 +19,7 @@ function createStep(fields: Parameters<typeof formatTraceLine>[0]): ScriptStep {
 const FIRST_STEP = createStep({ stack: [[0, 2]], frames: [MAIN_FRAME] });
 const CALL_STEPS: ScriptStep[] = [
   FIRST_STEP,
-  { event: "stdout", payload: "Ready\n" },
+  createPrintStep("Ready\n"),
   createStep({
     stack: [[0, 3]],
     changes: [[0, "prices", 1]],
@@ -39,10 +40,10 @@ const CALL_STEPS: ScriptStep[] = [
     detail: 2,
   }),
   createStep({ kind: "end", stack: [[0, 0]] }),
-  { event: "done" },
+  DONE,
 ];
 
-async function record(script: ScriptStep[]) {
+async function recordProgram(script: ScriptStep[]) {
   const services = createFakeServices();
   services.runner.setScript(script);
   await renderApp(services);
@@ -55,31 +56,61 @@ function slideTo(stepIndex: number) {
   fireEvent(screen.getByLabelText("Step"), "valueChange", stepIndex);
 }
 
-test("moves back and forward through lines, variables and output", async () => {
-  await record(CALL_STEPS);
+test("starts at the first step", async () => {
+  await recordProgram(CALL_STEPS);
+
   expect(screen.getByText("Step 1 of 4")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Back" })).toBeDisabled();
+});
+
+test("Next step shows the next line and the output so far", async () => {
+  await recordProgram(CALL_STEPS);
+
   await pressButton("Next step");
+
   expect(screen.getByTestId("current-line")).toHaveTextContent("3maths.double(4)");
   expect(screen.getByTestId("step-output")).toHaveTextContent("Ready");
-  await pressButton("prices is [4], list, new");
-  expect(screen.getByLabelText("[0] is 4, int")).toBeOnTheScreen();
+});
+
+test("Back removes the output of the later step", async () => {
+  await recordProgram(CALL_STEPS);
+  await pressButton("Next step");
+
   await pressButton("Back");
+
   expect(screen.getByText("Nothing printed yet")).toBeOnTheScreen();
 });
 
-test("shows a return value, and the caller's line when it is selected", async () => {
-  await record(CALL_STEPS);
+test("a list expands to its items", async () => {
+  await recordProgram(CALL_STEPS);
+  await pressButton("Next step");
+
+  await pressButton("prices is [4], list, new");
+
+  expect(screen.getByLabelText("[0] is 4, int")).toBeOnTheScreen();
+});
+
+test("shows a return value at the line that returns it", async () => {
+  await recordProgram(CALL_STEPS);
+
   slideTo(2);
+
   expect(screen.getByText("double() returns 8")).toBeOnTheScreen();
   expect(screen.getByTestId("current-line")).toHaveTextContent(/return n \* 2/);
-  fireEvent.press(screen.getByRole("radio", { name: "main.py, line 3" }));
+});
+
+test("selecting a caller shows its line", async () => {
+  await recordProgram(CALL_STEPS);
+  slideTo(2);
+
+  await pressControl("radio", "main.py, line 3");
+
   expect(screen.getByTestId("current-line")).toHaveTextContent(/maths.double/);
   expect(screen.getByText("Line 3 made a call that has not returned")).toBeOnTheScreen();
 });
 
 test("asks for input while recording", async () => {
-  await record([FIRST_STEP, { event: "inputRequest", prompt: "Name? " }, { event: "done" }]);
+  await recordProgram([FIRST_STEP, { event: "inputRequest", prompt: "Name? " }, DONE]);
   fireEvent.changeText(screen.getByLabelText("Program input"), "Ana");
   await pressButton("Send");
   await pressButton("Next step");
@@ -89,7 +120,7 @@ test("asks for input while recording", async () => {
 
 test("ends on the failing line with its error", async () => {
   const error = { errorType: "NameError", errorMessage: "no", errorFile: "main.py", errorLine: 2 };
-  await record([FIRST_STEP, { event: "done", result: { status: "error", ...error } }]);
+  await recordProgram([FIRST_STEP, { event: "done", result: { status: "error", ...error } }]);
   await pressButton("Next step");
   expect(screen.getByText("Line 2 failed")).toBeOnTheScreen();
   expect(screen.getByText("NameError: no")).toBeOnTheScreen();
@@ -97,14 +128,14 @@ test("ends on the failing line with its error", async () => {
 });
 
 test("Stop keeps the steps recorded so far", async () => {
-  await record([FIRST_STEP]);
+  await recordProgram([FIRST_STEP]);
   await pressButton("Stop");
   await pressButton("Next step");
   expect(screen.getByText("The program was stopped here")).toBeOnTheScreen();
 });
 
 test("leaving the screen stops the recording", async () => {
-  const services = await record([FIRST_STEP]);
+  const services = await recordProgram([FIRST_STEP]);
   const handleDone = jest.fn();
   services.runner.subscribe("done", handleDone);
   await pressButton("Go back");
@@ -112,7 +143,7 @@ test("leaving the screen stops the recording", async () => {
 });
 
 test("says so when no line ran", async () => {
-  await record([{ event: "done", result: { status: "error" } }]);
+  await recordProgram([{ event: "done", result: { status: "error" } }]);
   expect(screen.getByText(/No line of your program ran/)).toBeOnTheScreen();
 });
 

@@ -1,17 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "@test/fakes/services";
 import { advanceTime, renderApp } from "@test/render-app";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { getContent } from "@/content/bundled-content";
 import { getProjectStore } from "@/projects/project-store";
 
 const { templates } = getContent();
 const converter = templates.find((template) => template.kind === "converter");
-
-async function selectChip(name) {
-  fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceTime();
-}
 
 async function createFromTemplate(name) {
   await pressButton("Use template");
@@ -40,7 +35,7 @@ test("acceptance check 8: editing a copy of a template leaves the template uncha
 test("a kind chip hides the other kinds", async () => {
   await renderApp(createFakeServices(), "/templates");
 
-  await selectChip("Game");
+  await pressControl("radio", "Game");
 
   expect(screen.getAllByLabelText(/, Game$/)).not.toHaveLength(0);
   expect(screen.queryByLabelText(/, Converter$/)).toBeNull();
@@ -48,7 +43,7 @@ test("a kind chip hides the other kinds", async () => {
 
 test("Clear filter resets both the search and the kind", async () => {
   await renderApp(createFakeServices(), "/templates");
-  await selectChip("Game");
+  await pressControl("radio", "Game");
   fireEvent.changeText(screen.getByLabelText("Search templates"), converter.summary);
   await advanceTime(250);
 
@@ -65,7 +60,7 @@ test("the preview shows each file of a template", async () => {
   await renderApp(createFakeServices(), `/template/${template.id}`);
   expect(screen.queryByText(firstLine)).toBeNull();
 
-  await selectChip(fileName);
+  await pressControl("radio", fileName);
 
   expect(screen.getByText(firstLine)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { storageKeys } from "@/storage/keys";
 import { createPickedFile } from "@test/fakes/file-transfer";
 import { createFakeServices } from "@test/fakes/services";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { saveProjects, toFiles } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 
@@ -12,7 +12,7 @@ async function renderWorkspace(drafts = []) {
   return { app: await renderApp(services), services, projectIds };
 }
 
-async function search(text) {
+async function searchProjects(text) {
   fireEvent.changeText(screen.getByLabelText("Search names and code"), text);
   await advanceTime(250);
 }
@@ -65,12 +65,20 @@ test("cancelling the confirmation keeps the project", async () => {
   expect(listProjectNames()).toEqual(["Calc"]);
 });
 
-test("New project refuses an empty name, then opens the Editor", async () => {
-  const app = await renderApp();
+test("New project refuses an empty name", async () => {
+  await renderApp();
+  await pressButton("New project");
 
+  await pressButton("Create");
+
+  expect(screen.getByText("Give your project a name.")).toBeOnTheScreen();
+});
+
+test("New project opens the Editor once a refused name is corrected", async () => {
+  const app = await renderApp();
   await pressButton("New project");
   await pressButton("Create");
-  expect(screen.getByText("Give your project a name.")).toBeOnTheScreen();
+
   fireEvent.changeText(screen.getByLabelText("Project name"), "Hello");
   await pressButton("Create");
 
@@ -91,7 +99,7 @@ test("renaming to a taken name adds a number and says so", async () => {
 
 test("Duplicate lists the copy first, also when a chip would hide it", async () => {
   await renderWorkspace([{ name: "Calc", favourite: true }, { name: "Notes" }]);
-  fireEvent.press(screen.getByRole("radio", { name: "Favourites" }));
+  await pressControl("radio", "Favourites");
 
   await pressButton("More options for Calc");
   await pressButton("Duplicate");
@@ -118,8 +126,8 @@ test("each chip lists its projects", async () => {
 
 test("Clear filter resets both the search and the chip", async () => {
   await renderWorkspace([{ name: "Calc" }]);
-  fireEvent.press(screen.getByRole("radio", { name: "Favourites" }));
-  await search("zebra");
+  await pressControl("radio", "Favourites");
+  await searchProjects("zebra");
   expect(screen.getByText("No matches")).toBeOnTheScreen();
 
   await pressButton("Clear filter");
@@ -131,7 +139,7 @@ test("a content match shows its line and opens there", async () => {
   const files = toFiles({ "main.py": "", "money.py": "# Rates\nEURO = 2" });
   const { projectIds } = await renderWorkspace([{ name: "Tips", files }]);
 
-  await search("euro");
+  await searchProjects("euro");
   await pressButton("Tips, money.py, line 2, EURO = 2");
 
   expect(screen).toHavePathnameWithParams(`/project/${projectIds[0]}?file=money.py&line=2`);

@@ -10,35 +10,35 @@ function getUniqueName(models, name) {
   return candidates.find((candidate) => models.every((model) => model.name !== candidate));
 }
 
-function markEdited(world, model) {
-  world.models = [model, ...world.models.filter((other) => other !== model)];
+function markEdited(context, model) {
+  context.models = [model, ...context.models.filter((other) => other !== model)];
 }
 
-function addModel(world, id, { name, ...fields }) {
-  const uniqueName = getUniqueName(world.models, name);
-  markEdited(world, { ...structuredClone(fields), id, name: uniqueName, favourite: false });
+function addModel(context, id, { name, ...fields }) {
+  const uniqueName = getUniqueName(context.models, name);
+  markEdited(context, { ...structuredClone(fields), id, name: uniqueName, favourite: false });
 }
 
 const projectSteps = {
-  async rename(world, model, { name }) {
-    await world.app.projects.rename(model.id, name);
-    const others = world.models.filter((other) => other !== model);
+  async rename(context, model, { name }) {
+    await context.app.projects.rename(model.id, name);
+    const others = context.models.filter((other) => other !== model);
     model.name = getUniqueName(others, name);
   },
-  async favourite(world, model) {
+  async favourite(context, model) {
     model.favourite = !model.favourite;
-    await world.app.projects.setFavourite(model.id, model.favourite);
+    await context.app.projects.setFavourite(model.id, model.favourite);
   },
-  async duplicate(world, model) {
-    addModel(world, getValue(await world.app.projects.duplicate(model.id)).id, model);
+  async duplicate(context, model) {
+    addModel(context, getValue(await context.app.projects.duplicate(model.id)).id, model);
   },
-  async remove(world, model) {
-    await world.app.projects.remove(model.id);
-    world.models = world.models.filter((other) => other !== model);
+  async remove(context, model) {
+    await context.app.projects.remove(model.id);
+    context.models = context.models.filter((other) => other !== model);
   },
-  async writeData(world, model, { dataFiles }) {
-    await world.app.projects.open(model.id);
-    world.app.projects.replaceDataFiles(model.id, dataFiles);
+  async writeData(context, model, { dataFiles }) {
+    await context.app.projects.open(model.id);
+    context.app.projects.replaceDataFiles(model.id, dataFiles);
     model.dataFiles = dataFiles;
   },
 };
@@ -78,8 +78,8 @@ const fileSteps = {
   },
 };
 
-async function runFileStep(world, model, step) {
-  const { projects } = world.app;
+async function runFileStep(context, model, step) {
+  const { projects } = context.app;
   const file = model.files[step.fileIndex % model.files.length];
   const fileId = getFileId(getValue(await projects.open(model.id)), file.fileName);
   const outcome = fileSteps[step.kind].run(projects, model.id, fileId, step);
@@ -88,36 +88,36 @@ async function runFileStep(world, model, step) {
   const isUnchanged = step.kind === "edit" && step.content === file.content;
   if (files !== null && !isUnchanged) {
     model.files = files;
-    markEdited(world, model);
+    markEdited(context, model);
   }
 }
 
-async function restart(world) {
-  world.app.keyValueStore.remainingWriteCount = Infinity;
-  await world.app.storage.flush();
-  world.app = await world.app.restart();
+async function restartApp(context) {
+  context.app.keyValueStore.remainingWriteCount = Infinity;
+  await context.app.storage.flush();
+  context.app = await context.app.restart();
 }
 
 const appSteps = {
-  create(world, { name }) {
+  create(context, { name }) {
     const files = [{ fileName: "main.py", content: "", isEntry: true }];
-    addModel(world, world.app.projects.create({ name }).id, { name, files, dataFiles: [] });
+    addModel(context, context.app.projects.create({ name }).id, { name, files, dataFiles: [] });
   },
-  wait: (_world, { durationMs }) => vi.advanceTimersByTimeAsync(durationMs),
-  failWrites(world, { fileIndex }) {
-    world.app.keyValueStore.remainingWriteCount = fileIndex;
+  wait: (_context, { durationMs }) => vi.advanceTimersByTimeAsync(durationMs),
+  failWrites(context, { fileIndex }) {
+    context.app.keyValueStore.remainingWriteCount = fileIndex;
   },
-  restart,
+  restart: restartApp,
 };
 
-async function runStep(world, step) {
-  const model = world.models[step.projectIndex % world.models.length];
+async function runStep(context, step) {
+  const model = context.models[step.projectIndex % context.models.length];
   if (step.kind in appSteps) {
-    await appSteps[step.kind](world, step);
+    await appSteps[step.kind](context, step);
   } else if (model && step.kind in projectSteps) {
-    await projectSteps[step.kind](world, model, step);
+    await projectSteps[step.kind](context, model, step);
   } else if (model) {
-    await runFileStep(world, model, step);
+    await runFileStep(context, model, step);
   }
 }
 
@@ -151,18 +151,18 @@ test("random operations, write failures and restarts agree with a simple model",
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: "max" });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     vi.clearAllTimers();
-    const world = { app: await launchProjects(), models: [] };
+    const context = { app: await launchProjects(), models: [] };
     for (const step of steps) {
-      await runStep(world, step);
-      await expectStoreToMatchModel(world);
+      await runStep(context, step);
+      await expectStoreToMatchModel(context);
     }
-    await restart(world);
-    await expectStoreToMatchModel(world);
-    const expectedKeyCount = world.models.reduce(
+    await restartApp(context);
+    await expectStoreToMatchModel(context);
+    const expectedKeyCount = context.models.reduce(
       (sum, { files, dataFiles }) => sum + 1 + files.length + dataFiles.length,
       0,
     );
-    const keys = await world.app.storage.listKeys();
+    const keys = await context.app.storage.listKeys();
     expect(keys.filter((key) => key.includes(":project:"))).toHaveLength(expectedKeyCount);
   });
   await fc.assert(property, { seed: 20_260_101, numRuns: 200 });

@@ -7,20 +7,20 @@ import { getValue, launchProjects, toContents, toFiles } from "@test/project-fix
 
 beforeEach(() => void vi.useFakeTimers());
 
-/** Returns a store that holds the projects `target` and `bystander`. */
+/** Returns a store that holds the projects `target` and `unrelated`. */
 async function saveTwoProjects() {
   const { projects, storage, keyValueStore } = await launchProjects();
-  const bystander = projects.create({ name: "Bystander", files: toFiles({ "main.py": "safe" }) });
+  const unrelated = projects.create({ name: "Unrelated", files: toFiles({ "main.py": "safe" }) });
   const target = projects.create({
     name: "Target",
     files: toFiles({ "main.py": "old main", "extra.py": "old extra" }),
     dataFiles: [{ fileName: "score.txt", base64: "MQ==" }],
   });
   await storage.flush();
-  return { keyValueStore: createFakeKeyValueStore(keyValueStore.items), target, bystander };
+  return { keyValueStore: createFakeKeyValueStore(keyValueStore.items), target, unrelated };
 }
 
-async function openAll({ projects }) {
+async function openAllProjects({ projects }) {
   const outcomes = projects.summaries.getState().map(({ id }) => projects.open(id));
   return (await Promise.all(outcomes)).map(getValue);
 }
@@ -42,7 +42,7 @@ test("the largest project reopens whole within Android's limits", async () => {
     dataFiles: Array.from({ length: 20 }, (_, index) => ({ fileName: `${index}.dat`, base64 })),
   });
   await app.storage.flush();
-  expect(await openAll(await app.restart())).toEqual([project]);
+  expect(await openAllProjects(await app.restart())).toEqual([project]);
 });
 
 describe("an interruption after any single write", () => {
@@ -64,7 +64,7 @@ describe("an interruption after any single write", () => {
   test.each(Object.entries(operations))("of %s leaves every project whole", async (_name, run) => {
     let isComplete = false;
     for (let writeCount = 0; !isComplete; writeCount += 1) {
-      const { keyValueStore, target, bystander } = await saveTwoProjects();
+      const { keyValueStore, target, unrelated } = await saveTwoProjects();
       const app = await launchProjects(keyValueStore);
       await app.projects.open(target.id);
       keyValueStore.remainingWriteCount = writeCount;
@@ -73,9 +73,9 @@ describe("an interruption after any single write", () => {
       isComplete = keyValueStore.remainingWriteCount > 0;
 
       const restarted = await app.restart();
-      const projects = await openAll(restarted);
+      const projects = await openAllProjects(restarted);
       expect(restarted.problems).toEqual([]);
-      expect(projects).toContainEqual(bystander);
+      expect(projects).toContainEqual(unrelated);
       for (const { files, dataFiles } of projects) {
         expect(files.map(({ content }) => content)).not.toContain("");
         expect(dataFiles.map(({ base64 }) => base64)).not.toContain("");
@@ -99,22 +99,22 @@ describe("an interruption after any single write", () => {
 
 describe("damaged data", () => {
   test("a corrupt index is rebuilt from the projects, and a copy is kept", async () => {
-    const { keyValueStore, target, bystander } = await saveTwoProjects();
+    const { keyValueStore, target, unrelated } = await saveTwoProjects();
     keyValueStore.items.set(storageKeys.projectIndex, '[{"id":');
     const app = await launchProjects(keyValueStore);
     await app.storage.flush();
-    expect(await openAll(app)).toEqual([target, bystander]);
+    expect(await openAllProjects(app)).toEqual([target, unrelated]);
     expect(app.problems).toHaveLength(1);
     expect(listRecoveryCopies(keyValueStore)).toEqual(['[{"id":']);
     expect((await app.restart()).problems).toEqual([]);
   });
 
   test("a corrupt record opens with its code under recovered names", async () => {
-    const { keyValueStore, target, bystander } = await saveTwoProjects();
+    const { keyValueStore, target, unrelated } = await saveTwoProjects();
     keyValueStore.items.set(getProjectKey(target.id), "{corrupt");
     const app = await launchProjects(keyValueStore);
-    const [recovered, other] = await openAll(app);
-    expect(other).toEqual(bystander);
+    const [recovered, other] = await openAllProjects(app);
+    expect(other).toEqual(unrelated);
     expect(recovered).toMatchObject({ name: "Target", dataFiles: [{ base64: "MQ==" }] });
     expect(toContents(recovered.files)).toEqual({
       "recovered_1.py": "old main",
@@ -129,8 +129,8 @@ describe("damaged data", () => {
     keyValueStore.items.set(getProjectKey(target.id), "{corrupt");
     keyValueStore.items.set(storageKeys.projectIndex, "{corrupt");
     const app = await launchProjects(keyValueStore);
-    expect(app.listNames()).toEqual(["Recovered project", "Bystander"]);
-    expect((await openAll(app))[0].files).toHaveLength(2);
+    expect(app.listNames()).toEqual(["Recovered project", "Unrelated"]);
+    expect((await openAllProjects(app))[0].files).toHaveLength(2);
   });
 
   test("a corrupt file leaves the project's other files, and is copied before an edit", async () => {
@@ -157,7 +157,7 @@ describe("damaged data", () => {
 
 describe("a failed read", () => {
   test("of everything starts empty, and a save afterwards loses no project", async () => {
-    const { keyValueStore, target, bystander } = await saveTwoProjects();
+    const { keyValueStore, target, unrelated } = await saveTwoProjects();
     keyValueStore.isReadFailing = () => true;
     keyValueStore.isListingFailing = true;
     const app = await launchProjects(keyValueStore);
@@ -167,7 +167,7 @@ describe("a failed read", () => {
     keyValueStore.isReadFailing = () => false;
     const created = app.projects.create({ name: "After" });
     await app.storage.flush();
-    expect(await openAll(await app.restart())).toEqual([created, target, bystander]);
+    expect(await openAllProjects(await app.restart())).toEqual([created, target, unrelated]);
   });
 
   test("of one file keeps its project closed until a retry succeeds", async () => {
@@ -185,31 +185,31 @@ describe("a failed read", () => {
 
 describe("a full disk", () => {
   async function editOnFullDisk() {
-    const { keyValueStore, target, bystander } = await saveTwoProjects();
+    const { keyValueStore, target, unrelated } = await saveTwoProjects();
     const app = await launchProjects(keyValueStore);
     await app.projects.open(target.id);
     keyValueStore.capacityBytes = keyValueStore.getUsedBytes();
     app.projects.editFile(target.id, target.files[0].id, "a longer version of main");
     await app.storage.flush();
-    return { app, target, bystander };
+    return { app, target, unrelated };
   }
 
   test("keeps the edit in memory, says so, and changes nothing that is stored", async () => {
-    const { app, target, bystander } = await editOnFullDisk();
+    const { app, target, unrelated } = await editOnFullDisk();
     expect(app.projects.getOpenState(target.id).getState()).toMatchObject({
       saveState: "failed",
       project: { files: [{ content: "a longer version of main" }, {}] },
     });
     expect(app.problems).toEqual([expect.stringContaining("Couldn't save")]);
-    expect(await openAll(await app.restart())).toEqual([target, bystander]);
+    expect(await openAllProjects(await app.restart())).toEqual([target, unrelated]);
   });
 
-  test("saves the edit unaided after another project is deleted", async () => {
-    const { app, target, bystander } = await editOnFullDisk();
-    await app.projects.remove(bystander.id);
+  test("retries the save after another project is deleted", async () => {
+    const { app, target, unrelated } = await editOnFullDisk();
+    await app.projects.remove(unrelated.id);
     await vi.advanceTimersByTimeAsync(5000);
     expect(app.projects.getOpenState(target.id).getState().saveState).toBe("saved");
-    const [reopened] = await openAll(await app.restart());
+    const [reopened] = await openAllProjects(await app.restart());
     expect(reopened.files[0].content).toBe("a longer version of main");
   });
 });
@@ -224,5 +224,5 @@ test("an undo after a half-finished save is written too", async () => {
   keyValueStore.remainingWriteCount = Infinity;
   app.projects.editFile(target.id, target.files[0].id, "old main");
   await app.storage.flush();
-  expect((await openAll(await app.restart()))[0].files[0].content).toBe("old main");
+  expect((await openAllProjects(await app.restart()))[0].files[0].content).toBe("old main");
 });

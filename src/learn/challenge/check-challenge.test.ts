@@ -1,4 +1,5 @@
 import { createFakeRunner } from "@test/fakes/runner";
+import { createPrintStep, DONE } from "@test/run-scripts";
 import { afterEach, expect, test, vi } from "vitest";
 import { createPlainResult, createRunnerEmitter } from "@/runner/runner-emitter";
 import { checkChallenge, splitStdinLines, TEST_TIMEOUT_MS } from "./check-challenge";
@@ -7,8 +8,7 @@ const tests = [
   { stdin: "1\n", expectedStdout: "ok\n" },
   { stdin: "2\n3\n", expectedStdout: "ok\n" },
 ];
-const PRINT_OK = { event: "stdout", payload: "ok\n" };
-const DONE = { event: "done" };
+const PRINT_OK = createPrintStep("ok\n");
 
 function createRunner(firstScript) {
   const runner = createFakeRunner();
@@ -51,7 +51,7 @@ test("ignores prompts and stderr", async () => {
 });
 
 test.each([
-  ["different output", [{ event: "stdout", payload: "no\n" }, DONE], "wrongOutput"],
+  ["different output", [createPrintStep("no\n"), DONE], "wrongOutput"],
   ["dropped output", [{ event: "linesDropped", payload: 9 }, PRINT_OK, DONE], "wrongOutput"],
   ["a late error", [PRINT_OK, { event: "done", result: { status: "error" } }], "error"],
 ])("fails on %s and runs the remaining tests", async (_, script, verdict) => {

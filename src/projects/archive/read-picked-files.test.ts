@@ -177,14 +177,22 @@ describe("a zip", () => {
     ],
     [
       "an understated expanded size",
-      () => patchZip((zip, at) => zip.writeUInt32LE(10, at + 24), "x".repeat(1_000_000), 6),
+      () => patchZip((zip, offset) => zip.writeUInt32LE(10, offset + 24), "x".repeat(1_000_000), 6),
       "damaged",
     ],
     ["a changed byte", () => patchZip((zip) => zip.write("j", zip.indexOf("hello"))), "damaged"],
     ["a missing end", () => createZip({ "a.py": "print(1)" }).subarray(0, 60), "damaged"],
     ["text instead of a zip", () => "<html>Sign in</html>", "isn't a zip file"],
-    ["a password", () => patchZip((zip, at) => zip.writeUInt16LE(1, at + 8)), "has a password"],
-    ["bzip2", () => patchZip((zip, at) => zip.writeUInt16LE(12, at + 10)), "kind of compression"],
+    [
+      "a password",
+      () => patchZip((zip, offset) => zip.writeUInt16LE(1, offset + 8)),
+      "has a password",
+    ],
+    [
+      "bzip2",
+      () => patchZip((zip, offset) => zip.writeUInt16LE(12, offset + 10)),
+      "kind of compression",
+    ],
     ["a newer manifest", () => createZip({ "pynook-archive.json": '{"version":2}' }), "newer"],
     ["a corrupt manifest", () => createZip({ "pynook-archive.json": "{" }), "list of projects"],
   ])("with %s is refused, and the message names the cause", async (_kind, create, expectedText) => {

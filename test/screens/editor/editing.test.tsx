@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { pressButton } from "@test/press-button";
 import { advanceTime } from "@test/render-app";
+import { setKeyboardHeight } from "@test/set-keyboard-height";
 import { Dimensions, Platform } from "react-native";
-import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { getPreferences } from "@/preferences/preferences-store";
 import { getProjectStore } from "@/projects/project-store";
 import { chooseEditorMenuItem, openEditor } from "./open-editor";
@@ -114,7 +114,7 @@ test("only Android releases focus before a key that must reopen the keyboard", a
 test("a key keeps the page's focus while the keyboard is open", async () => {
   const { page } = await openEditor();
   page.receivedMessages.length = 0;
-  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  setKeyboardHeight(200);
 
   await pressButton("Undo");
 
@@ -123,17 +123,9 @@ test("a key keeps the page's focus while the keyboard is open", async () => {
 
 describe("with the keyboard open", () => {
   const portraitWindow = Dimensions.get("window");
-  const useClosedKeyboardState = jest.mocked(useKeyboardState).getMockImplementation();
 
-  beforeEach(() => {
-    const openState = { ...KeyboardController.state(), isVisible: true, height: 200 };
-    jest.mocked(useKeyboardState).mockImplementation((selector) => selector(openState));
-  });
-
-  afterEach(() => {
-    jest.mocked(useKeyboardState).mockImplementation(useClosedKeyboardState);
-    act(() => Dimensions.set({ window: portraitWindow }));
-  });
+  beforeEach(() => setKeyboardHeight(200));
+  afterEach(() => act(() => Dimensions.set({ window: portraitWindow })));
 
   test("the file tabs hide in landscape only", async () => {
     await openEditor();

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { createFakeServices } from "@test/fakes/services";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { advanceTime, renderApp } from "@test/render-app";
 import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { getProjectStore } from "@/projects/project-store";
-import { chooseEditorMenuItem, chooseFileMenuItem, openEditor, pressTab } from "./open-editor";
+import { chooseEditorMenuItem, chooseFileMenuItem, openEditor } from "./open-editor";
 
 async function submitFileName(fileName: string, buttonName: string) {
   fireEvent.changeText(screen.getByLabelText("File name"), fileName);
@@ -16,7 +16,7 @@ async function submitFileName(fileName: string, buttonName: string) {
 test("a tab shows its file", async () => {
   const { page } = await openEditor();
 
-  await pressTab("money.py");
+  await pressControl("tab", "money.py");
 
   expect(page.getContent()).toBe("rate = 2");
 });
@@ -87,7 +87,7 @@ test("changing the entry file keeps the shown file", async () => {
 
 test("Copy all copies the shown file with its last keystroke", async () => {
   const { page } = await openEditor();
-  await pressTab("money.py");
+  await pressControl("tab", "money.py");
   page.type("5");
 
   await chooseEditorMenuItem("Copy all");
@@ -108,7 +108,7 @@ test.each([
 
 test("Step through traces the project from its entry file", async () => {
   const { services } = await openEditor();
-  await pressTab("money.py");
+  await pressControl("tab", "money.py");
 
   await chooseEditorMenuItem("Step through");
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeKeyValueStore } from "@test/fakes/key-value-store";
 import { createFakeServices } from "@test/fakes/services";
 import { pressButton } from "@test/press-button";
-import { getValue, saveProjects } from "@test/project-fixtures";
+import { toContents, getValue, saveProjects } from "@test/project-fixtures";
 import { advanceTime, renderApp } from "@test/render-app";
 import type { ProjectDraft } from "@/projects/project";
 import { getProjectStore } from "@/projects/project-store";
@@ -28,8 +28,7 @@ export async function openEditor(draft: Partial<ProjectDraft> = {}, query = "") 
   }
 
   async function readSavedContents() {
-    const { files } = await readSavedProject();
-    return Object.fromEntries(files.map(({ fileName, content }) => [fileName, content]));
+    return toContents((await readSavedProject()).files);
   }
 
   return {
@@ -40,11 +39,6 @@ export async function openEditor(draft: Partial<ProjectDraft> = {}, query = "") 
     readSavedProject,
     readSavedContents,
   };
-}
-
-export async function pressTab(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("tab", { name }));
-  await advanceTime();
 }
 
 export async function chooseFileMenuItem(fileName: RegExp | string, itemName: string | RegExp) {

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { pressButton } from "@test/press-button";
+import { pressControl, pressButton } from "@test/press-button";
 import { advanceTime } from "@test/render-app";
 import { AppState } from "react-native";
-import { chooseFileMenuItem, openEditor, pressTab } from "./open-editor";
+import { chooseFileMenuItem, openEditor } from "./open-editor";
 
 const LATENCY_MS = 100;
 const AUTOSAVE_DELAY_MS = 1000;
@@ -29,7 +29,7 @@ describe("the last keystroke survives", () => {
   test("an immediate tab switch", async () => {
     const { readSavedContents } = await openWithKeystrokeInTransit();
 
-    await pressTab("money.py");
+    await pressControl("tab", "money.py");
     await advanceTime(LATENCY_MS + AUTOSAVE_DELAY_MS);
 
     expect(await readSavedContents()).toEqual({
@@ -73,7 +73,7 @@ describe("the last keystroke survives", () => {
 
 test("editing a file and deleting it within a second leaves the others unchanged", async () => {
   const { page, readSavedContents } = await openEditor();
-  await pressTab("money.py");
+  await pressControl("tab", "money.py");
   page.type("5");
 
   await chooseFileMenuItem("money.py", "Delete file");
