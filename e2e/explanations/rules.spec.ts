@@ -8,7 +8,7 @@ import { openBrowserRunner, type BrowserRunner } from "../../scripts/browser-run
 import { listCaseFiles, runCase } from "../../scripts/python/run-case";
 
 const CASES_DIRECTORY = path.join(__dirname, "cases");
-const ENDLESS_LOOP_TIMEOUT_MS = 200;
+const ENDLESS_LOOP_TIMEOUT_MS = 20;
 
 let browserRunner: BrowserRunner;
 
@@ -21,7 +21,14 @@ async function explainProgram(programCase, options = {}) {
   const { runner } = browserRunner;
   const files = listCaseFiles(programCase);
   const result = await runCase(runner, programCase, options);
-  const explanation = await explainRun({ files, result, checkSyntax: runner.checkSyntax });
+  const explanation = await explainRun({
+    files,
+    result,
+    checkSyntax: runner.checkSyntax,
+    onRuleError(error) {
+      throw error;
+    },
+  });
   return { result, explanation, report: toExplanationReport(explanation, files) };
 }
 

@@ -8,6 +8,8 @@ export interface Diagnosis {
   text: string;
   /** Edits of one file that correct the mistake. */
   edits?: TextEdit[];
+  /** Other readings of a syntax error. If one compiles to different code, no fix is offered. */
+  rivalEdits?: TextEdit[][];
   /** The line to change. Defaults to the first edit's line, then to the failing line. */
   location?: SourceLocation;
 }

@@ -38,6 +38,8 @@ export interface FailedRun {
   files: ProgramFile[];
   result: RunResult;
   checkSyntax: PythonRunner["checkSyntax"];
+  /** Receives the exception of a rule that throws. The explanation is then the generic one. */
+  onRuleError?: (error: unknown) => void;
 }
 
 export function isExplainable(result: RunResult): boolean {
@@ -86,7 +88,10 @@ export async function explainRun(run: FailedRun): Promise<Explanation | null> {
   const facts = parseFailureFacts(result.errorFacts);
   const sources = files.map((file) => createSourceFile(file.fileName, file.content));
   // Rules read arbitrary programs. If one fails on some input, the generic explanation still holds.
-  const diagnosis = await diagnoseRun(run, sources, facts).catch(() => undefined);
+  const diagnosis = await diagnoseRun(run, sources, facts).catch((error: unknown) => {
+    run.onRuleError?.(error);
+    return undefined;
+  });
   const errorLocation =
     result.errorFile !== null && result.errorLine !== null
       ? { fileName: result.errorFile, line: result.errorLine }

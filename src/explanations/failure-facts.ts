@@ -42,9 +42,11 @@ const failureFactsSchema = z.object({
   /** The attributes of the object or module in which a name was not found. */
   attributes: namesSchema,
   /** The modules in scope, and `self`, that have the undefined name as an attribute. */
-  nameOwners: namesSchema,
+  nameOwners: z.array(z.object({ name: z.string(), memberType: z.string() })).default([]),
   missingKey: valueSchema.optional(),
   directoryEntries: namesSchema,
+  /** The first two lines of each file that the program opened for reading. */
+  dataFileStarts: z.array(z.array(z.string())).default([]),
   builtinNames: namesSchema,
   standardModules: namesSchema,
 });

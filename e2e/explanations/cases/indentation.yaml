@@ -73,6 +73,7 @@
     else:
         print(1)
   fixLine: 1
+  fixedStdout: ""
 
 - cause: unexpected-indent
   source: |

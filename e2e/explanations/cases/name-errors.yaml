@@ -150,10 +150,10 @@
 - cause: missing-quotes
   source: |
     answer = input()
-    if answer == quit_now:
+    if answer == stop:
         print(1)
   stdin:
-    - quit_now
+    - stop
   fixLine: 2
   fixedStdout: |
     1

@@ -13,7 +13,7 @@ import { asCall, findChild, getDescendants, wrapNodes } from "@/explanations/sou
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import { formatCodeList, formatCount, quoteCode } from "@/explanations/wording";
-import { describeLine, getGroups, getValue } from "./runtime-failure";
+import { describeLine, getGroups, getType, getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { diagnoseBuiltinArgumentCount } from "./builtin-argument-counts";
 import { diagnoseMissingConstructor, diagnoseClassAsInstance } from "./constructors";
@@ -76,7 +76,8 @@ function diagnoseTooManyArguments(failure: RuntimeFailure): Diagnosis | undefine
     new RegExp(String.raw`(?:\b(?:sum|len|max|min|sorted)\(| in )${accepted[0]}\b`).test(
       definition.text,
     );
-  if (isUsedAsList && first && last && call.positional.every(({ kind }) => kind === first.kind)) {
+  const areAlike = new Set(call.positional.map((value) => getType(failure, value))).size === 1;
+  if (isUsedAsList && first && last && areAlike) {
     const text = `‹${call.name}› takes one argument, the list ‹${accepted[0]}›, but this call gives it ${call.positional.length} separate values. Put them in square brackets.`;
     return { cause: "several-items-as-arguments", text, edits: wrapNodes(first, "[", "]", last) };
   }

@@ -10,6 +10,7 @@ import { ARGUMENT_TYPE_RULES } from "./argument-types";
 import { ATTRIBUTE_RULES, diagnoseAssignedMethod } from "./attributes";
 import { CALLING_RULES } from "./calling";
 import { CONTAINER_TYPE_RULES } from "./container-types";
+import { diagnoseExhaustedFile, diagnoseHeaderRow } from "./file-contents";
 import { FILE_RULES, diagnoseTextAsFile } from "./files";
 import { IMPORT_RULES, diagnoseShadowedModule } from "./imports";
 import { INDEX_RULES } from "./indexes";
@@ -60,11 +61,11 @@ const RULES_BY_ERROR_TYPE = new Map<string, RuntimeRule[]>([
     ],
   ],
   ["ImportError", [diagnoseShadowedModule, ...IMPORT_RULES]],
-  ["ValueError", [...FILE_RULES, ...VALUE_RULES]],
+  ["ValueError", [...FILE_RULES, diagnoseHeaderRow, diagnoseExhaustedFile, ...VALUE_RULES]],
   ["OSError", FILE_RULES],
-  ["IndexError", INDEX_RULES],
+  ["IndexError", [diagnoseExhaustedFile, ...INDEX_RULES]],
   ["KeyError", KEY_RULES],
-  ["ZeroDivisionError", ZERO_DIVISION_RULES],
+  ["ZeroDivisionError", [diagnoseExhaustedFile, ...ZERO_DIVISION_RULES]],
   ["RecursionError", RECURSION_RULES],
 ]);
 

@@ -1,15 +1,12 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findBinding, getBodyStatements } from "@/explanations/source/bindings";
-import {
-  getIndent,
-  getLineText,
-  insertAt,
-  replaceRange,
-  setIndent,
-} from "@/explanations/source/source-file";
+import { findBinding, findReads, getBodyStatements } from "@/explanations/source/bindings";
+import { getIndent, getLineText, replaceRange, setIndent } from "@/explanations/source/source-file";
+import type { TextEdit } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asCall,
+  containsRange,
+  findAncestor,
   getAncestors,
   getCalls,
   getLastLine,
@@ -34,6 +31,10 @@ function getFileVariable({ node }: RuntimeFailure): CodeNode {
 function findOpenCall(failure: RuntimeFailure): Call | undefined {
   const call = asCall(findBinding(getFileVariable(failure))?.value);
   return call?.name === "open" ? call : undefined;
+}
+
+function setMode(path: CodeNode, mode: CodeNode | undefined, letter: string): TextEdit {
+  return mode ? replaceRange(mode, `"${letter}"`) : appendToNode(path, `, "${letter}"`);
 }
 
 function diagnoseMissingFile(failure: RuntimeFailure): Diagnosis | undefined {
@@ -70,7 +71,7 @@ function diagnoseMissingFile(failure: RuntimeFailure): Diagnosis | undefined {
     return {
       cause: "file-opened-for-reading",
       text,
-      edits: [mode ? replaceRange(mode, '"w"') : insertAt(path.source, path.to, ', "w"')],
+      edits: [setMode(path, mode, "w")],
     };
   }
   const advice = /[/\\]/.test(fileName)
@@ -90,11 +91,25 @@ function diagnoseFileMode(failure: RuntimeFailure): Diagnosis | undefined {
     return undefined;
   }
   if (ability === "writable") {
-    // No fix is offered, because "w" would erase the file and "a" would keep it.
+    // "w" erases the file and "a" keeps it, so only one line written to it counts as an addition.
+    const handle = getFileVariable(failure);
+    const binding = findBinding(handle);
+    const uses = findReads(binding?.scope ?? handle, handle.text).filter(
+      (use) => findBinding(use) === binding && !use.parent?.text.endsWith(".close"),
+    );
+    const loop = findAncestor(failure.node, "ForStatement", "WhileStatement");
+    const addsOneLine =
+      uses.length === 1 &&
+      /\\n["']/.test(failure.node.text) &&
+      (!loop || (openCall && containsRange(loop, openCall.node)));
     return {
       cause: "file-not-writable",
       text: 'This file was opened for reading, so it can\'t be written to. Open it with the mode ‹"a"› to add to it, or ‹"w"› to replace what is in it.',
       location: openCall?.node,
+      edits:
+        path && addsOneLine && openCall?.keywords.every(({ name }) => name.text !== "mode")
+          ? [setMode(path, mode, "a")]
+          : undefined,
     };
   }
   const isOnlyRead =

@@ -1,8 +1,15 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { getBindings, getParameters, getScope, isMethod } from "@/explanations/source/bindings";
+import {
+  findOccurrences,
+  getBindings,
+  getParameters,
+  getScope,
+  isMethod,
+} from "@/explanations/source/bindings";
 import { getLineRange, insertAt, replaceRange } from "@/explanations/source/source-file";
 import type { TextEdit } from "@/explanations/source/source-file";
 import {
+  asAttribute,
   asCall,
   findAncestor,
   findCallOf,
@@ -119,7 +126,11 @@ export function diagnoseForeignFunction({ node, facts }: RuntimeFailure): Diagno
   };
 }
 
-export function diagnoseMissingSelf({ node, facts }: RuntimeFailure): Diagnosis | undefined {
+export function diagnoseMissingSelf({
+  node,
+  facts,
+  callSites,
+}: RuntimeFailure): Diagnosis | undefined {
   const method = getScope(node);
   const parameterList = findChild(method, "ParamList");
   if (node.text === "this" && facts.variables.some(({ code }) => code === "self")) {
@@ -135,20 +146,26 @@ export function diagnoseMissingSelf({ node, facts }: RuntimeFailure): Diagnosis 
       text: "‹self› only exists inside a method of a class. Out here, use the name of the variable that holds your object.",
     };
   }
-  const firstName = parameterList.children[1];
-  const isTypo = firstName && findSimilarWord(firstName.text, ["self"]);
+  const cause = "missing-self-parameter";
+  const text = "This method uses ‹self›, so ‹self› has to be its first parameter.";
+  const parameters = getParameters(method);
+  const firstName = parameters[0]?.name ?? "";
+  const [call] = callSites;
+  const argumentCount = (call?.positional.length ?? 0) + (call?.keywords.length ?? 0);
+  if (method.parent?.kind === "DecoratedStatement" && firstName === "cls") {
+    return { cause, text, location: method };
+  }
+  if (argumentCount >= parameters.filter(({ isRequired }) => isRequired).length) {
+    const insert = parameters.length > 0 ? "self, " : "self";
+    return { cause, text, edits: [insertAt(node.source, parameterList.from + 1, insert)] };
+  }
+  const uses = findOccurrences(method, firstName);
+  const isOtherNameForSelf = uses.slice(1).every((use) => asAttribute(use.parent));
   return {
-    cause: "missing-self-parameter",
-    text: "This method uses ‹self›, so ‹self› has to be its first parameter.",
-    edits: [
-      isTypo
-        ? replaceRange(firstName, "self")
-        : insertAt(
-            node.source,
-            parameterList.from + 1,
-            getParameters(method).length > 0 ? "self, " : "self",
-          ),
-    ],
+    cause,
+    text: `${text} Here the first parameter is called ‹${firstName}›.`,
+    location: method,
+    edits: isOtherNameForSelf ? uses.map((use) => replaceRange(use, "self")) : undefined,
   };
 }
 
@@ -198,10 +215,10 @@ export function diagnoseMethodAsFunction({ node }: RuntimeFailure): Diagnosis | 
 
 export function diagnoseMainGuard({ node }: RuntimeFailure): Diagnosis | undefined {
   const comparison = node.parent;
-  return comparison && /^_*name_* *== *["']_*main_*["']$/.test(comparison.text)
+  return comparison && /^_*name_* *== *["']?_*main_*["']?$/.test(comparison.text)
     ? {
         cause: "main-guard",
-        text: 'This check needs two underscores on each side of both words: ‹__name__ == "__main__"›.',
+        text: 'This check needs two underscores on each side of both words, and quotes around the second: ‹__name__ == "__main__"›.',
         edits: [replaceRange(comparison, '__name__ == "__main__"')],
       }
     : undefined;

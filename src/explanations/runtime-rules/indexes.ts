@@ -15,6 +15,7 @@ import { diagnoseItemAsIndex } from "./index-types";
 import { findOrigin, getValue, isInputCall } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { type IndexFailure, createIndexRule, subtractOne } from "./index-failure";
+import { diagnoseSwappedIndexes } from "./swapped-indexes";
 
 function diagnoseAssignmentPastEnd({
   message,
@@ -261,6 +262,7 @@ function diagnoseIndexErrorInCall(failure: RuntimeFailure): Diagnosis | undefine
 
 export const INDEX_RULES: RuntimeRule[] = [
   ...[
+    diagnoseSwappedIndexes,
     diagnoseAssignmentPastEnd,
     ({ subscript }: IndexFailure) => diagnoseItemAsIndex(subscript),
     diagnoseLoopBound,

@@ -114,9 +114,8 @@ export function diagnoseLoopUnpacking(failure: RuntimeFailure, iterable: CodeNod
   const isFlat =
     itemTypes?.every((type) => /^(int|float|str)$/.test(type)) ??
     getType(failure, iterable) === "str";
-  const isIndexFirst = /^for \(?(i|j|n|idx|index|pos|position|number|num|count|rank)\b/.test(
-    failure.statement.text,
-  );
+  // A variable called `number` or `rank` may count from 0 or from 1.
+  const isIndexFirst = /^for \(?(i|j|idx|index|pos|position)\b/.test(failure.statement.text);
   return {
     cause: "loop-unpacking",
     text: `This loop has several variables, but the items of ${quoteCode(iterable.text)} don't split into that many parts.${isFlat ? " To get each position with its item, use ‹enumerate()›." : ""}`,

@@ -1,47 +1,25 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { replaceRange } from "@/explanations/source/source-file";
+import type { TextEdit } from "@/explanations/source/source-file";
 import {
   appendToNode,
   asCall,
   asOperation,
-  asSubscript,
   getNodes,
+  getSibling,
+  getStringContent,
   wrapInCall,
 } from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { differsOnlyInCase, findSimilarWord } from "@/explanations/spelling";
 import { formatCodeList, quoteCode } from "@/explanations/wording";
-import type { ValueSummary } from "@/explanations/failure-facts";
+import { type KeyFailure, createKeyRule } from "./key-failure";
 import { getType, getValue } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { diagnoseTextAsNumber } from "./text-to-number";
 
-interface KeyFailure extends RuntimeFailure {
-  dictionary: CodeNode;
-  keyNode: CodeNode;
-  key: ValueSummary;
-  keys: ValueSummary[];
-  /** A clause that names the dictionary and the missing key. */
-  summary: string;
-}
-
-function createKeyRule(diagnose: (failure: KeyFailure) => Diagnosis | undefined): RuntimeRule {
-  return (failure) => {
-    const subscript = asSubscript(failure.node);
-    const call = asCall(failure.node);
-    const dictionary =
-      subscript?.container ??
-      (/^(pop|remove)$/.test(call?.name ?? "") ? call?.receiver : undefined);
-    const keyNode = subscript?.index ?? call?.positional[0];
-    const key = failure.facts.missingKey;
-    if (!dictionary || !keyNode || !key) {
-      return undefined;
-    }
-    const value = getValue(failure, dictionary);
-    const summary = `${quoteCode(dictionary.text)} has no ${value?.type === "set" ? "item" : "key"} ${quoteCode(key.preview)}`;
-    return diagnose({ ...failure, dictionary, keyNode, key, keys: value?.items ?? [], summary });
-  };
-}
+const QUOTED_KEY = /["']([^"'\n]+)["']\s*:/g;
+const NESTED_DICTIONARY = /["']([^"'\n]+)["']\s*:\s*\{([^{}]*)/g;
 
 function diagnoseFirstUpdate(failure: KeyFailure): Diagnosis | undefined {
   const { node, statement, dictionary, keyNode, summary } = failure;
@@ -109,8 +87,68 @@ function diagnoseKeyType(failure: KeyFailure): Diagnosis | undefined {
     : undefined;
 }
 
+function replaceStringContent(literal: CodeNode, content: string): TextEdit {
+  const quote = literal.text[0] ?? '"';
+  return replaceRange(
+    literal,
+    content.includes(quote) ? JSON.stringify(content) : quote + content + quote,
+  );
+}
+
+function isDefinedKey(literal: CodeNode): boolean {
+  return literal.parent?.kind === "DictionaryExpression" && getSibling(literal, 1)?.kind === ":";
+}
+
+/** Corrects the lookup, or the dictionary's own key if the rest of the project agrees with the lookup. */
+function correctKeyLiteral(
+  { node, key, keyNode, sources }: KeyFailure,
+  candidate: string,
+): Pick<Diagnosis, "edits" | "location"> {
+  const literals = sources.flatMap(getNodes).filter(({ kind }) => kind === "String");
+  const missingLiterals = literals.filter((literal) => getStringContent(literal) === key.text);
+  const [definition, ...otherCandidates] = literals.filter(
+    (literal) => getStringContent(literal) === candidate,
+  );
+  const sameLookups = missingLiterals.filter(
+    (literal) => literal !== keyNode && literal.parent?.parent?.text === node.text,
+  );
+  const isUsedElsewhere = missingLiterals.length > sameLookups.length + 1;
+  if (isUsedElsewhere && definition && isDefinedKey(definition) && otherCandidates.length === 0) {
+    return definition.source.fileName.endsWith(".py")
+      ? { edits: [replaceStringContent(definition, key.text ?? "")] }
+      : { location: definition };
+  }
+  // Each turn of a loop can read another record, and the earlier ones may have had this key.
+  const isKeyOfOtherRecords = missingLiterals.some(isDefinedKey);
+  return isKeyOfOtherRecords
+    ? {}
+    : { edits: [keyNode, ...sameLookups].map((use) => replaceStringContent(use, candidate)) };
+}
+
+function diagnoseSkippedLevel(failure: KeyFailure): Diagnosis | undefined {
+  const { dictionary, key, keys, keyNode, summary, sources } = failure;
+  const texts = [getValue(failure, dictionary)?.preview, ...sources.map(({ content }) => content)];
+  const nestedDictionaries = [...texts.join("\n").matchAll(NESTED_DICTIONARY)];
+  const [parent, ...otherParents] = keys.filter(({ text }) =>
+    nestedDictionaries.some(
+      ([, name, body = ""]) =>
+        name === text && [...body.matchAll(QUOTED_KEY)].some(([, inner]) => inner === key.text),
+    ),
+  );
+  if (!parent || keyNode.kind !== "String") {
+    return undefined;
+  }
+  const quote = keyNode.text[0] ?? '"';
+  const step = `[${quote}${parent.text}${quote}]`;
+  return {
+    cause: "skipped-dictionary-level",
+    text: `${summary}. That key is one level further in, so go through the outer key first, as in ${quoteCode(`${dictionary.text}${step}[${keyNode.text}]`)}.`,
+    edits: otherParents.length === 0 ? [appendToNode(dictionary, step)] : undefined,
+  };
+}
+
 function diagnoseKeySpelling(failure: KeyFailure): Diagnosis | undefined {
-  const { node, key, keys, keyNode, summary, facts } = failure;
+  const { key, keys, keyNode, summary, facts } = failure;
   const texts = keys.flatMap(({ text }) => text ?? []);
   const missing = key.text ?? "";
   const isLiteral = keyNode.kind === "String";
@@ -143,19 +181,7 @@ function diagnoseKeySpelling(failure: KeyFailure): Diagnosis | undefined {
     text: `${summary}, but it has ${quoteCode(`'${candidate}'`)}. ${reason}`,
   };
   if (isLiteral) {
-    const quote = keyNode.text[0] ?? '"';
-    const sameLookups = getNodes(node.source).flatMap((other) =>
-      other !== node && other.text === node.text ? (asSubscript(other)?.index ?? []) : [],
-    );
-    return {
-      ...diagnosis,
-      edits: [keyNode, ...sameLookups].map((literal) =>
-        replaceRange(
-          literal,
-          candidate.includes(quote) ? JSON.stringify(candidate) : quote + candidate + quote,
-        ),
-      ),
-    };
+    return { ...diagnosis, ...correctKeyLiteral(failure, candidate) };
   }
   const normalizers: [string, (text: string) => string][] = [
     ["strip", (text) => text.trim()],
@@ -205,6 +231,7 @@ function diagnoseFormatName({ node, facts }: RuntimeFailure): Diagnosis | undefi
 }
 
 export const KEY_RULES: RuntimeRule[] = [
+  createKeyRule(diagnoseSkippedLevel),
   createKeyRule((failure) =>
     failure.keyNode.kind === "String" ? diagnoseKeySpelling(failure) : undefined,
   ),

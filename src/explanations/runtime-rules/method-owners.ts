@@ -1,6 +1,12 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { replaceRange } from "@/explanations/source/source-file";
-import { asAttribute, asCall, getNodes, wrapInCall } from "@/explanations/source/syntax-tree";
+import {
+  asAttribute,
+  asCall,
+  asSubscript,
+  getNodes,
+  wrapInCall,
+} from "@/explanations/source/syntax-tree";
 import { quoteCode } from "@/explanations/wording";
 import type { AttributeFailure } from "./attribute-failure";
 import { changeToList } from "./container-types";
@@ -41,9 +47,20 @@ export function diagnoseDictionaryAttribute(failure: AttributeFailure): Diagnosi
   if (!value && origin.text === "{}") {
     const isSet = property.text === "add";
     const text = `‹{}› on ${describeLine(failure, origin)} makes an empty dictionary, which has no ‹${property.text}›. For an empty ${isSet ? "set, write ‹set()›" : "list, write ‹[]›"}.`;
-    return key?.kind === "DictionaryExpression"
-      ? undefined
-      : { cause: "empty-braces", text, edits: [replaceRange(origin, isSet ? "set()" : "[]")] };
+    // A dictionary with computed keys is an entry to merge, and one with fixed keys is a record.
+    if (key?.kind !== "DictionaryExpression" || key.children[1]?.kind === "String") {
+      const isUsedAsDictionary = getNodes(node.source).some(
+        (other) =>
+          (asSubscript(other)?.container.text === owner.text &&
+            asSubscript(other)?.index.kind === "String") ||
+          (asAttribute(other)?.owner.text === owner.text &&
+            /\.(items|keys|values|get)$/.test(other.text)),
+      );
+      if (!isUsedAsDictionary) {
+        const edits = [replaceRange(origin, isSet ? "set()" : "[]")];
+        return { cause: "empty-braces", text, edits };
+      }
+    }
   }
   const edit =
     key && value
@@ -89,19 +106,22 @@ export function diagnoseListMethodOnOtherType(failure: AttributeFailure): Diagno
     return { cause: "append-to-number", text, edits: [replaceRange(origin, "[]")] };
   }
   const argument = call.positional[0]?.text;
+  // Sorting text that has several words can mean its words or its letters.
+  const hasWords = name === "sort" && /[\s,]/.test(getValue(failure, owner)?.text ?? "");
   const expression = new Map([
     ["append", `${owner.text} + ${argument}`],
     ["reverse", `${owner.text}[::-1]`],
     ["remove", `${owner.text}.replace(${argument}, "")`],
-    ["sort", `"".join(sorted(${owner.text}))`],
+    ["sort", hasWords ? `sorted(${owner.text}.split())` : `"".join(sorted(${owner.text}))`],
   ]).get(name);
   return ownerType === "str"
     ? {
         cause: "list-method-on-text",
         text: `${subject}, and ‹${name}› is for lists. A string can't be changed, so make a new one${expression ? `: ${quoteCode(expression)}` : ""}.`,
-        edits: expression
-          ? [replaceRange(call.node, isStatement ? `${owner.text} = ${expression}` : expression)]
-          : undefined,
+        edits:
+          expression && !hasWords
+            ? [replaceRange(call.node, isStatement ? `${owner.text} = ${expression}` : expression)]
+            : undefined,
       }
     : undefined;
 }

@@ -1,6 +1,12 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { findReturns, getBodyStatements } from "@/explanations/source/bindings";
-import { insertAt, replaceRange } from "@/explanations/source/source-file";
+import {
+  findReads,
+  findReturns,
+  getBodyStatements,
+  getDefinitionName,
+  getParameters,
+} from "@/explanations/source/bindings";
+import { getIndent, getLineRange, insertAt, replaceRange } from "@/explanations/source/source-file";
 import type { TextEdit } from "@/explanations/source/source-file";
 import {
   asCall,
@@ -10,6 +16,7 @@ import {
   insertLineAfter,
 } from "@/explanations/source/syntax-tree";
 import type { Call, CodeNode } from "@/explanations/source/syntax-tree";
+import { quoteCode } from "@/explanations/wording";
 
 export const IN_PLACE_METHOD =
   /^(sort|reverse|append|extend|insert|remove|clear|update|add|discard|shuffle)$/;
@@ -43,7 +50,11 @@ function addReturn(definition: CodeNode, targets: string[]): TextEdit[] | undefi
   const printed = finalCalls.map((call) =>
     call?.name === "print" && call.positional.length === 1 ? call.positional[0] : undefined,
   );
-  if (!last) {
+  // An unread parameter shows that the result is a calculation that is not in the function yet.
+  const isUnfinished = getParameters(definition).some(
+    ({ name }) => name !== "self" && findReads(definition, name).length === 0,
+  );
+  if (!last || isUnfinished || last.children[0]?.kind === "String") {
     return undefined;
   }
   if (targets.length > 1) {
@@ -71,11 +82,43 @@ function addReturn(definition: CodeNode, targets: string[]): TextEdit[] | undefi
   const isLastAssigned =
     new Set(changed).size === 1 || /^(Assign|Update)Statement$/.test(last.kind);
   const result = [
+    targets.find((name) => changed.includes(name) && !/^(Assign|Update)/.test(last.kind)),
     isAccumulated && changed[0],
     isLastAssigned && changed.at(-1),
-    targets.find((name) => changed.includes(name)),
   ].find(Boolean);
   return result ? [insertLineAfter(last, `return ${result}`)] : undefined;
+}
+
+function returnValueOf(statement: CodeNode): TextEdit {
+  const call = asCall(statement.children[0]);
+  const value = call?.name === "print" ? call.argumentList.text.slice(1, -1) : statement.text;
+  return replaceRange(statement, `return ${value}`);
+}
+
+/** A search whose loop ends with `return None` gives up after the first item. */
+export function diagnoseEarlyGiveUp(definition: CodeNode): Diagnosis | undefined {
+  const loop = getBodyStatements(definition).at(-1);
+  const body = loop?.kind === "ForStatement" ? getBodyStatements(loop) : [];
+  const finalStatements = findFinalStatements(body.at(-1));
+  const giveUp = finalStatements.at(-1);
+  const elseKeyword = giveUp?.parent && getSibling(giveUp.parent, -1);
+  const isInElse = elseKeyword?.kind === "else" && giveUp?.parent?.children.length === 2;
+  if (
+    !loop ||
+    !giveUp ||
+    !/^return( None)?$/.test(giveUp.text) ||
+    findReturns(definition).length < 2 ||
+    (giveUp !== body.at(-1) && !isInElse)
+  ) {
+    return undefined;
+  }
+  const lines = getLineRange(loop.source, (isInElse ? elseKeyword : giveUp).line, giveUp.line);
+  return {
+    cause: "return-inside-loop",
+    text: `${quoteCode(giveUp.text)} on line ${giveUp.line} is inside the loop, so ‹${getDefinitionName(definition)}› gives up after checking only the first item. Move it after the loop.`,
+    location: giveUp,
+    edits: [replaceRange(lines, `${getIndent(loop)}${giveUp.text}\n`)],
+  };
 }
 
 export function diagnoseMissingReturn(
@@ -108,9 +151,6 @@ export function diagnoseMissingReturn(
     cause: "partial-return",
     text: `‹${name}› reached its end without meeting a ‹return› this time, so it gave back ‹None›. Make sure that every path through it returns a value.`,
     location: droppedCalls[0] ?? definition,
-    edits:
-      droppedCalls.length > 0
-        ? droppedCalls.map((node) => insertAt(node.source, node.from, "return "))
-        : undefined,
+    edits: droppedCalls.length > 0 ? droppedCalls.map(returnValueOf) : undefined,
   };
 }

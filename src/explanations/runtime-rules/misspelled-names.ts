@@ -1,9 +1,11 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import {
+  findOccurrences,
   findReads,
   getAllBindings,
   getBindings,
   getDefinitionName,
+  getScope,
 } from "@/explanations/source/bindings";
 import { replaceRange } from "@/explanations/source/source-file";
 import {
@@ -13,6 +15,7 @@ import {
   findCallOf,
   getAncestors,
   getSibling,
+  getStatement,
 } from "@/explanations/source/syntax-tree";
 import { differsOnlyInCase, findSimilarWord } from "@/explanations/spelling";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
@@ -30,6 +33,17 @@ import {
 import { diagnoseUnquotedKey, diagnoseUnquotedWord } from "./unquoted-words";
 import type { Binding } from "@/explanations/source/bindings";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
+
+/** A name that is repeated and stands beside `candidate`, as in `levels[key] = level`, is no typo. */
+function areSeparateVariables(node: CodeNode, candidate: string): boolean {
+  const statement = getStatement(node);
+  return (
+    findOccurrences(getScope(node), node.text).length > 1 &&
+    findReads(statement, candidate).some(
+      (use) => use.line === node.line && use.from !== statement.from,
+    )
+  );
+}
 
 export function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
   const { node, facts } = failure;
@@ -66,7 +80,7 @@ export function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
       ...variables,
       ...builtins,
     ]);
-  if (!candidate) {
+  if (!candidate || areSeparateVariables(node, candidate)) {
     return undefined;
   }
   const binding = getBindings(node.source, candidate).find(({ scope }) =>
@@ -152,10 +166,13 @@ function diagnoseRenamedVariable(failure: RuntimeFailure): Diagnosis | undefined
   if (!binding || others.some((other) => other.node.text !== binding.node.text)) {
     return undefined;
   }
+  // `treebody` can be `tree.body` without its dot.
+  const mayLackDot = new RegExp(`^${binding.node.text}[a-z]{3,}$`).test(node.text);
   return {
     cause: "renamed-variable",
     text: `Nothing is called ‹${node.text}›. On line ${binding.node.line} you used the name ‹${binding.node.text}›, which may be the one you mean. A name has to be the same everywhere.`,
-    edits: unread.includes(binding) ? renameUses(node, binding.node.text) : undefined,
+    edits:
+      unread.includes(binding) && !mayLackDot ? renameUses(node, binding.node.text) : undefined,
   };
 }
 

@@ -13,7 +13,7 @@ import type { Call, CodeNode } from "@/explanations/source/syntax-tree";
 import { quoteCode } from "@/explanations/wording";
 import { describeLine, findOrigin, getType, traceValue } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
-import { IN_PLACE_METHOD, diagnoseMissingReturn } from "./missing-returns";
+import { IN_PLACE_METHOD, diagnoseEarlyGiveUp, diagnoseMissingReturn } from "./missing-returns";
 
 /** The expressions whose values the failing operation used. */
 export function getInputs({ node, message }: RuntimeFailure): CodeNode[] {
@@ -128,6 +128,10 @@ export function diagnoseNoneValue(failure: RuntimeFailure): Diagnosis | undefine
   );
   if (inPlaceCall) {
     return diagnoseInPlaceResult(failure, inPlaceCall);
+  }
+  const earlyGiveUp = definition && diagnoseEarlyGiveUp(definition);
+  if (earlyGiveUp) {
+    return earlyGiveUp;
   }
   if (call && definition && !returnsNone) {
     return diagnoseMissingReturn(definition, call);

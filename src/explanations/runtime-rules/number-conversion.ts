@@ -9,6 +9,8 @@ import type { TextEdit } from "@/explanations/source/source-file";
 import {
   asCall,
   asOperation,
+  containsRange,
+  findAncestor,
   getAncestors,
   getStringContent,
   unwrapParentheses,
@@ -111,6 +113,12 @@ function findInputsOf(variable: CodeNode): CodeNode[] {
   );
 }
 
+/** A conversion has to stay inside the `try` that catches its `ValueError`. */
+function leavesTryBlock(node: CodeNode, next: CodeNode | undefined): boolean {
+  const block = findAncestor(node, "TryStatement");
+  return block !== undefined && next !== undefined && !containsRange(block, next);
+}
+
 /** Converts as near to where the text is created as the lines that still need it as text allow. */
 export function convertOperand(
   failure: RuntimeFailure,
@@ -122,6 +130,7 @@ export function convertOperand(
   const endIndex = fullTrace.findIndex(
     (node, index) =>
       fullTrace[index + 1]?.source !== operand.source ||
+      leavesTryBlock(node, fullTrace[index + 1]) ||
       findUses(node).some((use) => classifyUse(failure, use) === "text"),
   );
   const variables = fullTrace.slice(0, endIndex);
@@ -134,6 +143,10 @@ export function convertOperand(
     return findTextOperands(failure, origin).flatMap((part) =>
       convertOperand(failure, part, converter, depth + 1),
     );
+  }
+  // Converting afterwards is too late for text that was already joined or ordered as text.
+  if (origin.kind === "BinaryExpression" || /^(min|max)$/.test(asCall(origin)?.name ?? "")) {
+    return [];
   }
   const content = getStringContent(origin);
   const numericUses =

@@ -23,6 +23,7 @@ import {
   getOperandTypes,
 } from "./concatenation";
 import { convertToInteger } from "./index-types";
+import { diagnoseOperatorInsideCall, diagnoseUnaryPlus } from "./misplaced-operators";
 import { getTerms } from "./text-conversion";
 
 function diagnoseSumOfText(failure: RuntimeFailure): Diagnosis | undefined {
@@ -121,13 +122,6 @@ function diagnoseTextArithmetic(failure: RuntimeFailure): Diagnosis | undefined 
     ![operation.left, operation.right].some((side) =>
       /^(list|tuple)$/.test(getType(failure, side) ?? ""),
     );
-  if (/bad operand type for unary \+: 'str'/.test(message)) {
-    return {
-      cause: "comma-and-plus",
-      text: "This ‹+› has nothing on its left to join to. Use either a comma or a ‹+› between two pieces of text, not both.",
-      edits: [replaceRange({ ...node, to: node.children[1]?.from ?? node.from }, "")],
-    };
-  }
   if (!operation || (!isTextProduct && !getOperandTypes(failure).includes("str"))) {
     return undefined;
   }
@@ -256,6 +250,8 @@ function diagnoseOperandMismatch(failure: RuntimeFailure): Diagnosis | undefined
 }
 
 export const OPERAND_RULES: RuntimeRule[] = [
+  diagnoseUnaryPlus,
+  diagnoseOperatorInsideCall,
   diagnoseCaretPower,
   diagnoseEarlyConversion,
   diagnoseConcatenation,

@@ -1,7 +1,18 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { asCall, asOperation, findAncestor, wrapInCall } from "@/explanations/source/syntax-tree";
+import { replaceRange } from "@/explanations/source/source-file";
+import {
+  asCall,
+  asOperation,
+  findAncestor,
+  getAncestors,
+  getDescendants,
+  getStringContent,
+  wrapInCall,
+} from "@/explanations/source/syntax-tree";
+import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { quoteCode } from "@/explanations/wording";
-import { getValue } from "./runtime-failure";
+import { isNumericText } from "./number-conversion";
+import { describeLine, findOrigin, getValue, isInputCall } from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { diagnoseTimeout } from "./endless-loops";
 
@@ -21,15 +32,51 @@ export function diagnoseRaiseStatement({
   };
 }
 
-function diagnoseEndOfInput({ errorType, node }: RuntimeFailure): Diagnosis | undefined {
+/** An answer that is compared with a literal of another type never matches, so `loop` cannot end. */
+function diagnoseMismatchedAnswer(failure: RuntimeFailure, loop: CodeNode): Diagnosis | undefined {
+  const mismatches = getDescendants(loop).flatMap((node) => {
+    const { operator = "", left, right } = asOperation(node) ?? {};
+    const origin = left && /^[=!]=$/.test(operator) ? findOrigin(failure, left) : undefined;
+    if (!origin || !left || !right) {
+      return [];
+    }
+    if (isInputCall(origin) && right.kind === "Number") {
+      return [{ left, right, literal: `"${right.text}"`, type: "text" }];
+    }
+    const digits = getStringContent(right);
+    return asCall(origin)?.name === "int" && digits && isNumericText(digits)
+      ? [{ left, right, literal: digits, type: "a number" }]
+      : [];
+  });
+  const [first] = mismatches;
+  return (
+    first && {
+      cause: "answer-type-mismatch",
+      text: `The loop on line ${loop.line} kept asking until the input ran out. ${quoteCode(first.left.text)} is ${first.type}, so it never equals ${quoteCode(first.right.text)}. Compare it with ${quoteCode(first.literal)}.`,
+      edits: mismatches.map(({ right, literal }) => replaceRange(right, literal)),
+    }
+  );
+}
+
+function diagnoseEndOfInput(failure: RuntimeFailure): Diagnosis | undefined {
+  const { errorType, node, callSites } = failure;
   if (errorType !== "EOFError" || asCall(node)?.name !== "input") {
     return undefined;
   }
-  const loop = findAncestor(node, "WhileStatement", "ForStatement");
+  const loops = [node, ...callSites.map((call) => call.node)].flatMap((site) =>
+    getAncestors(site).filter(({ kind }) => /^(For|While)Statement$/.test(kind)),
+  );
+  const [mismatch] = loops.flatMap((loop) =>
+    loop.kind === "WhileStatement" ? (diagnoseMismatchedAnswer(failure, loop) ?? []) : [],
+  );
+  if (mismatch) {
+    return mismatch;
+  }
+  const [loop] = loops;
   return loop
     ? {
         cause: "input-loop-past-end",
-        text: `The loop on line ${loop.line} called ‹input()› again after all the input had been read. Check that the loop stops when it should.`,
+        text: `The loop on ${describeLine(failure, loop)} called ‹input()› again after all the input had been read. Check that the loop stops when it should.`,
       }
     : {
         cause: "extra-input-call",

@@ -19,6 +19,7 @@ import {
 import {
   appendToNode,
   asCall,
+  asOperation,
   containsRange,
   findAncestor,
   findChild,
@@ -29,6 +30,7 @@ import {
 } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import type { RuntimeFailure } from "./runtime-failure";
+import { findOwningModule } from "./unimported-names";
 
 export function getScopeBindings({ node }: RuntimeFailure): Binding[] {
   return getBindings(node.source, node.text).filter(({ scope }) => scope === getScope(node));
@@ -40,7 +42,7 @@ export function diagnoseLocalUsedOutside(failure: RuntimeFailure): Diagnosis | u
   const binding = getBindings(node.source, name).find(
     ({ scope }) => scope.kind === "FunctionDefinition" && !containsRange(scope, node),
   );
-  if (!binding || facts.nameOwners.length > 0) {
+  if (!binding || name === "self" || findOwningModule(failure)) {
     return undefined;
   }
   const definition = binding.scope;
@@ -172,7 +174,8 @@ export function diagnoseMissingSelfPrefix({ node, facts }: RuntimeFailure): Diag
   const attributeNames = [...classText.matchAll(/\bself\.([^\s.[(=]+) *=[^=]/g)].map(
     ([, name = ""]) => name,
   );
-  const isAttribute = facts.nameOwners.includes("self") || attributeNames.includes(node.text);
+  const isAttribute =
+    facts.nameOwners.some(({ name }) => name === "self") || attributeNames.includes(node.text);
   if (!isAttribute || !variableNames.includes("self")) {
     return undefined;
   }
@@ -184,17 +187,22 @@ export function diagnoseMissingSelfPrefix({ node, facts }: RuntimeFailure): Diag
   const uses = [...new Set([node.text, ...otherUndefinedNames])].flatMap((name) =>
     findOccurrences(method, name),
   );
+  // `minutes = minutes % 60` can mean a new local variable as well as a change to the object.
+  const mayBeLocal = getBindings(node.source, node.text).some(
+    ({ scope, value }) => scope === method && /^[*/%]/.test(asOperation(value)?.operator ?? ""),
+  );
+  const edits = uses
+    .filter((use) => use.parent !== method)
+    .map((use) => insertAt(node.source, use.from, "self."));
   return {
     cause: "missing-self-prefix",
     text: `‹${node.text}› belongs to the object, so inside a method it is written ‹self.${node.text}›.`,
     location: node,
-    edits: uses
-      .filter((use) => use.parent !== method)
-      .map((use) => insertAt(node.source, use.from, "self.")),
+    edits: mayBeLocal ? undefined : edits,
   };
 }
 
-export function diagnoseClassVariable({ node }: RuntimeFailure): Diagnosis | undefined {
+export function diagnoseClassVariable({ node, facts }: RuntimeFailure): Diagnosis | undefined {
   const method = getScope(node);
   const owner = getScope(method);
   const binding = getBindings(node.source, node.text).find(
@@ -203,12 +211,17 @@ export function diagnoseClassVariable({ node }: RuntimeFailure): Diagnosis | und
   if (!binding || method === owner || owner.kind !== "ClassDefinition") {
     return undefined;
   }
-  const className = getDefinitionName(owner);
+  // Reading through `self` respects the value of a subclass or of the object.
+  const isOnlyRead = !getBindings(node.source, node.text).some(({ scope }) => scope === method);
+  const prefix =
+    isOnlyRead && facts.nameOwners.some(({ name }) => name === "self")
+      ? "self"
+      : getDefinitionName(owner);
   return {
     cause: "missing-class-prefix",
-    text: `‹${node.text}› on line ${binding.node.line} belongs to the class, so inside a method it is written ‹${className}.${node.text}›.`,
+    text: `‹${node.text}› on line ${binding.node.line} belongs to the class, so inside a method it is written ‹${prefix}.${node.text}›.`,
     edits: findOccurrences(method, node.text).map((use) =>
-      insertAt(node.source, use.from, `${className}.`),
+      insertAt(node.source, use.from, `${prefix}.`),
     ),
   };
 }

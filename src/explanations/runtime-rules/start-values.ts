@@ -1,12 +1,20 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { findOccurrences, getAllBindings, getScope } from "@/explanations/source/bindings";
 import { insertLineBefore, replaceRange } from "@/explanations/source/source-file";
-import { asCall, asOperation, getAncestors } from "@/explanations/source/syntax-tree";
+import {
+  asCall,
+  asOperation,
+  containsRange,
+  findChild,
+  getAncestors,
+} from "@/explanations/source/syntax-tree";
 import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { findSimilarWord } from "@/explanations/spelling";
 import { getType } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
 import { getScopeBindings } from "./scopes";
+
+const NUMERIC_NAME = /total|sum|count|score|points|product|balance/i;
 
 export function getEnclosingLoops(node: CodeNode): CodeNode[] {
   return getAncestors(node).filter(
@@ -62,8 +70,15 @@ export function diagnoseMissingStartValue(failure: RuntimeFailure): Diagnosis | 
   if (loopText.includes(`${name}.append(`)) {
     startValue = "[]";
   }
+  let isTypeKnown = true;
   if (isUpdated && operation && /^[-+*]$/.test(operation.operator)) {
-    const otherType = getType(failure, operation.left === node ? operation.right : operation.left);
+    const otherType = [operation, ...bindings.map((binding) => asOperation(binding.statement))]
+      .map(
+        (update) =>
+          update && getType(failure, update.left.text === name ? update.right : update.left),
+      )
+      .find(Boolean);
+    isTypeKnown = otherType !== undefined || NUMERIC_NAME.test(name);
     const numberStart = operation.operator === "*" ? "1" : "0";
     startValue =
       new Map([
@@ -74,17 +89,29 @@ export function diagnoseMissingStartValue(failure: RuntimeFailure): Diagnosis | 
   if (!startValue) {
     return undefined;
   }
+  const scope = getScope(node);
+  const uses = findOccurrences(scope, name);
+  // A variable that only an outer loop uses may have to start again on each of its turns.
+  const mayRestart =
+    outermostLoop !== undefined &&
+    getEnclosingLoops(node).length > 1 &&
+    uses.every((use) => containsRange(outermostLoop, use));
   const isGuessable =
+    isTypeKnown &&
+    !mayRestart &&
     operation?.operator !== "-" &&
     (outermostLoop !== undefined ||
       method !== undefined ||
       isFilledByKey ||
       operation?.operator === "+");
-  const scope = getScope(node);
   const isGlobal =
     new RegExp(String.raw`\bglobal .*\b${name}\b`).test(scope.text) &&
     scope.parent?.kind === "Script";
-  const firstUse = isGlobal ? scope : (outermostLoop ?? statement);
+  // Outside any branch, the starting value is set on every path.
+  const outerStatement = getAncestors(uses[0] ?? node).find(
+    ({ parent }) => parent === (findChild(scope, "Body") ?? scope),
+  );
+  const firstUse = isGlobal ? scope : (outerStatement ?? statement);
   return {
     cause: "missing-start-value",
     text: `This line builds on ‹${name}›, but ‹${name}› has no value yet. Give it a starting value first, such as ‹${name} = ${startValue}›${outermostLoop ? ", before the loop" : ""}.`,

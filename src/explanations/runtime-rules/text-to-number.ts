@@ -49,8 +49,9 @@ export function diagnoseTextAsNumber(
   const origin = findOrigin(failure, first);
   const converter = requiredConverter ?? chooseConverter(failure, first);
   const others = [...operands.slice(1), ...findRepeatedMistakes(failure)];
-  const edits = removeDuplicateEdits([
-    ...convertOperand(failure, first, converter),
+  const firstEdits = convertOperand(failure, first, converter);
+  const allEdits = removeDuplicateEdits([
+    ...firstEdits,
     ...convertOtherJoins(failure, failure.node),
     ...others.flatMap((operand) =>
       convertOperand(
@@ -63,6 +64,7 @@ export function diagnoseTextAsNumber(
       ),
     ),
   ]);
+  const edits = firstEdits.length > 0 ? allEdits : undefined;
   const subject = `${describeValue(failure, first, "str")}, ${problem}.`;
   if (isInputCall(origin)) {
     const text = `${subject} ‹input()› on ${describeLine(failure, origin)} always gives back text (a ‹str›), even when you type digits. Convert it to a number with ‹${converter}()›.`;

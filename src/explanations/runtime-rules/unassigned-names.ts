@@ -34,6 +34,7 @@ import {
   diagnoseMissingStartValue,
 } from "./start-values";
 import { diagnosePython2Except } from "./foreign-names";
+import { diagnoseCommentedAssignment, diagnoseUnstoredObject } from "./lost-assignments";
 import { diagnoseTypo } from "./misspelled-names";
 
 function moveStatementBefore(statement: CodeNode, target: CodeNode, separator: string): TextEdit[] {
@@ -189,6 +190,8 @@ export const UNASSIGNED_NAME_RULES: RuntimeRule[] = [
   diagnoseClassVariable,
   diagnoseMissingSelfPrefix,
   diagnoseComparisonAsAssignment,
+  diagnoseCommentedAssignment,
+  diagnoseUnstoredObject,
   diagnoseMisspelledFirstAssignment,
   diagnoseMissingStartValue,
   diagnoseUseBeforeDefinition,

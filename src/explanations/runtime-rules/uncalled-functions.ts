@@ -37,6 +37,10 @@ function diagnoseSquareBracketCall(failure: RuntimeFailure): Diagnosis | undefin
   if (!callee || !isCallable || isCallMissing || findOrigin(failure, callee) !== callee) {
     return undefined;
   }
+  // A loop variable holds a function only when an earlier line stored one without calling it.
+  if (callee.kind === "VariableName" && findBinding(callee)?.kind === "loop") {
+    return undefined;
+  }
   const subscripts = getNodes(node.source).flatMap((other) => asSubscript(other) ?? []);
   return {
     cause: "square-bracket-call",

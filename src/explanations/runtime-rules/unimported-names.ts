@@ -69,6 +69,7 @@ function diagnoseMissingImport({ node, facts, sources }: RuntimeFailure): Diagno
     !module ||
     !property ||
     name === "this" ||
+    (module !== name && sources.some((source) => getBindings(source, name).length > 0)) ||
     findSimilarWord(name, variableNames) ||
     /^(append|upper|lower|strip)$/.test(property)
   ) {
@@ -104,8 +105,17 @@ function diagnoseMissingImport({ node, facts, sources }: RuntimeFailure): Diagno
   };
 }
 
-function diagnoseUnqualifiedMember({ node, facts }: RuntimeFailure): Diagnosis | undefined {
-  const [module] = facts.nameOwners;
+/** The module in scope that has the undefined name. A function counts only where it is called. */
+export function findOwningModule({ node, facts }: RuntimeFailure): string | undefined {
+  const isCalled = findCallOf(node) !== undefined || node.parent?.kind === "Decorator";
+  return facts.nameOwners.find(
+    ({ name, memberType }) => name !== "self" && (isCalled || !/function|method/.test(memberType)),
+  )?.name;
+}
+
+function diagnoseUnqualifiedMember(failure: RuntimeFailure): Diagnosis | undefined {
+  const { node, facts } = failure;
+  const module = findOwningModule(failure);
   if (
     !module ||
     (node.text.length < 2 && !findCallOf(node)) ||

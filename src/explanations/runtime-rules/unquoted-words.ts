@@ -14,6 +14,8 @@ import type { CodeNode } from "@/explanations/source/syntax-tree";
 import { getType, getValue } from "./runtime-failure";
 import type { RuntimeFailure } from "./runtime-failure";
 
+const VARIABLE_LIKE_NAME = /_|^(answer|guess|choice|name|word|letter|text|target|value|reply)$/;
+
 function quoteWords(nodes: CodeNode[], isCertain: boolean): Diagnosis | undefined {
   const word = nodes[0]?.text;
   return isCertain
@@ -62,6 +64,7 @@ export function diagnoseUnquotedWord(failure: RuntimeFailure): Diagnosis | undef
     comparison &&
     /^[=!]=$/.test(comparison.operator) &&
     comparison.right === node &&
+    !VARIABLE_LIKE_NAME.test(node.text) &&
     getType(failure, comparison.left) === "str";
   const isWholeValue =
     /^(AssignStatement|ArrayExpression|ArgList|ReturnStatement|DictionaryExpression)$/.test(

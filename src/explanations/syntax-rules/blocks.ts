@@ -36,7 +36,7 @@ export function getOpenLines(failure: SyntaxFailure, line: CodeLine): CodeLine[]
   });
 }
 
-function usesAny(failure: SyntaxFailure, line: CodeLine, names: string[]): boolean {
+export function usesAny(failure: SyntaxFailure, line: CodeLine, names: string[]): boolean {
   const code = failure.unmask(line.code).replace(/(?<![\w])(["']).*?\1/g, "");
   return [...code.matchAll(buildPattern`${NAME}`)].some(([name]) => names.includes(name));
 }

@@ -1,5 +1,6 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
 import { insertAt, replaceRange } from "@/explanations/source/source-file";
+import type { TextEdit } from "@/explanations/source/source-file";
 import { NAME, buildPattern, createRewriteRule, isNameBound, rewriteCode } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
 import {
@@ -9,6 +10,28 @@ import {
   diagnoseUnclosedRow,
   scanBrackets,
 } from "./unclosed-brackets";
+
+const ARGUMENTLESS_NAMES = (
+  "print input lower upper title capitalize strip split isdigit isalpha keys values items sort " +
+  "reverse pop clear copy read readline readlines close"
+).split(" ");
+
+/**
+ * The edit that removes the stray closer. There is none if the closer could end a group or follow an
+ * unknown name, since it is then the opening bracket that is missing.
+ */
+function removeStrayCloser(failure: SyntaxFailure): TextEdit[] | undefined {
+  const { source, masked, statement, from } = failure;
+  const before = masked.slice(statement.from, from);
+  const name = /[A-Za-z_]\w*$/.exec(before)?.[0];
+  const isLast = /^[)\]}]*:?$/.test(masked.slice(from + 1, statement.to));
+  const isExtra =
+    /[)\]}]$/.test(before) ||
+    (isLast && (!name || /^(True|False|None)$/.test(name) || isNameBound(failure, name)));
+  return isExtra && !/^def [^(]*$/.test(before)
+    ? [replaceRange({ source, from, to: from + 1 }, "")]
+    : undefined;
+}
 
 function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
   const { source, masked, from } = failure;
@@ -36,14 +59,19 @@ function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
     isSubscript && innerItem && !/^\s*\+\s*\d/.test(masked.slice(openOffset + innerItem.length))
       ? openOffset + innerItem.length
       : from;
+  const isOpenerClosedLater = masked.split(opener).length <= masked.split(expected).length;
   const stray = { source, from, to: from + 1 };
   return [
-    { ...mismatch, edits: [replaceRange(stray, expected)] },
-    { ...unclosed, edits: [insertAt(source, closingOffset, expected)] },
+    ...(isOpenerClosedLater
+      ? []
+      : [
+          { ...mismatch, edits: [replaceRange(stray, expected)] },
+          { ...unclosed, edits: [insertAt(source, closingOffset, expected)] },
+        ]),
     {
       cause: "extra-bracket",
-      text: `This ‹${closer}› has no opening bracket to match. Remove it.`,
-      edits: [replaceRange(stray, "")],
+      text: `This ‹${closer}› has no opening bracket to match. Remove it, or add the opening bracket.`,
+      edits: removeStrayCloser(failure),
     },
     mismatch,
   ];
@@ -78,14 +106,17 @@ function insertCallOpener(failure: SyntaxFailure): string {
   if (glued) {
     return `${code.slice(0, glued.index)}${glued[1]}(${code.slice(glued.index + glued[0].length)}`;
   }
-  return code.replace(
-    /\b(?!(?:in|if|or|and|else|return)\b)(\w{3,}) ?(?=["'])|(\.[a-z]+|^def \w+|^\w+)(?=\):?$)/,
-    "$1$2(",
+  const calledNames = [...failure.masked.matchAll(/\b\w+(?=\(\))/g)].map(([name]) => name);
+  const argumentless = [...ARGUMENTLESS_NAMES, ...calledNames, ...ownNames].join("|");
+  const nameBeforeArguments = new RegExp(
+    String.raw`\b(?!(?:in|if|or|and|else|return)\b)(\w{3,}) ?(?=["'])|\b(${argumentless})(?=\))`,
   );
+  return code.replace(nameBeforeArguments, "$1$2(");
 }
 
 function diagnoseUnmatchedBracket(failure: SyntaxFailure): Diagnosis[] {
-  const { source, statement, from } = failure;
+  const { statement } = failure;
+  const removal = removeStrayCloser(failure);
   const closer = /^unmatched '(.)'/.exec(failure.message)?.[1];
   const opener = OPENER_BY_CLOSER[closer ?? ""];
   if (!opener) {
@@ -111,7 +142,7 @@ function diagnoseUnmatchedBracket(failure: SyntaxFailure): Diagnosis[] {
       ...missingOpener,
       edits: [rewriteCode(failure, statement, code)],
     })),
-    { ...extraCloser, edits: [replaceRange({ source, from, to: from + 1 }, "")] },
+    ...(removal ? [{ ...extraCloser, edits: removal }] : []),
     {
       ...extraCloser,
       text: `The closing ‹${closer}› on this line has no opening ‹${opener}›. Add the opening bracket, or remove this one.`,

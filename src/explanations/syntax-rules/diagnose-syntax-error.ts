@@ -62,6 +62,25 @@ function getEditedLine(diagnosis: Diagnosis): number | undefined {
   return diagnosis.location?.line ?? (edit && getLineNumber(edit.source, edit.from));
 }
 
+/** Whether a rival of `diagnosis` gets as far as its own edits, which leave the error `remaining`. */
+async function isAmbiguous(
+  search: Search,
+  source: SourceFile,
+  { edits = [], rivalEdits = [] }: Diagnosis,
+  remaining: SyntaxProblem | null,
+): Promise<boolean> {
+  const rivalContents = new Set(rivalEdits.map((rival) => applyEdits(source, rival)));
+  rivalContents.delete(applyEdits(source, edits));
+  for (const content of rivalContents) {
+    search.remainingCompilations -= 1;
+    const problem = await search.checkSyntax(content);
+    if (!problem || (remaining && problem.line >= remaining.line)) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** `maxSameLineSteps` stops guesses from being stacked until a line compiles as nonsense. */
 async function findRepair(
   search: Search,
@@ -88,12 +107,15 @@ async function findRepair(
     triedContents.add(content);
     search.remainingCompilations -= 1;
     const remaining = await search.checkSyntax(content);
+    const addedLineCount = content.split("\n").length - source.lineOffsets.length;
+    const lastWrongLine = Math.max(problem.line, getEditedLine(diagnosis) ?? 0);
+    const hasAdvanced = !remaining || remaining.line - addedLineCount > lastWrongLine;
+    if (hasAdvanced && (await isAmbiguous(search, source, diagnosis, remaining))) {
+      return { diagnoses: [diagnosis] };
+    }
     if (!remaining) {
       return { diagnoses: [diagnosis], fixedContent: content };
     }
-    const addedLineCount = content.split("\n").length - source.lineOffsets.length;
-    const lastWrongLine = Math.max(problem.line, getEditedLine(diagnosis) ?? 0);
-    const hasAdvanced = remaining.line - addedLineCount > lastWrongLine;
     attempts.push({ diagnosis, content, problem: remaining, hasAdvanced });
   }
   const advanced = attempts.filter((attempt) => attempt.hasAdvanced);

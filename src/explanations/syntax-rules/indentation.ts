@@ -1,8 +1,10 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { getIndentUnit, getLineText, setIndent } from "@/explanations/source/source-file";
+import type { CodeLine } from "@/explanations/source/masked-code";
+import { getIndentUnit, setIndent } from "@/explanations/source/source-file";
 import { BLOCK_KEYWORD, getStatementsAbove, takeLinesBelow } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
-import { CLAUSE, shiftLines, getBlock, getOpenLines, findUnindentedBody } from "./blocks";
+import { CLAUSE, shiftLines, getBlock, getOpenLines } from "./blocks";
+import { diagnoseMissingIndent } from "./missing-indent";
 
 const HEADERS_BY_CLAUSE: Record<string, RegExp> = {
   else: /^(if|elif|except)\b/,
@@ -10,56 +12,6 @@ const HEADERS_BY_CLAUSE: Record<string, RegExp> = {
   except: /^(try|except)\b/,
   finally: /^(try|except|else)\b/,
 };
-
-function diagnoseMissingIndent(failure: SyntaxFailure): Diagnosis[] {
-  const { source, errorLine, lines } = failure;
-  const header =
-    lines[Number(/expected an indented block.* on line (\d+)/.exec(failure.message)?.[1]) - 1];
-  if (!header) {
-    return [];
-  }
-  const keyword = BLOCK_KEYWORD.exec(header.code)?.[1];
-  const skippedLines = lines.slice(header.line, errorLine.line - 1);
-  const isSetApart =
-    skippedLines.length > 0 &&
-    (errorLine.indent.length < header.indent.length ||
-      (keyword !== "class" && /^(def|class) /.test(errorLine.code)));
-  const hasOnlyComment =
-    skippedLines.some(
-      ({ line, indent }) =>
-        indent.length > header.indent.length && getLineText(source, line).trim() !== "",
-    ) && skippedLines.some(({ line }) => getLineText(source, line).trim() === "");
-  const isEmpty =
-    isSetApart ||
-    hasOnlyComment ||
-    errorLine === header ||
-    errorLine.code === "" ||
-    CLAUSE.test(errorLine.code) ||
-    (keyword === "def" && errorLine.code.startsWith("def "));
-  if (isEmpty) {
-    const text = `The ‹${keyword}› on line ${header.line} has no indented code under it, and a comment doesn't count. Write what it should do, or put an indented ‹pass› there for now.`;
-    return [{ cause: "empty-block", text, location: header }];
-  }
-  const diagnosis = {
-    cause: "missing-indent",
-    text: `Line ${header.line} ends with a colon, so the code that belongs to this ‹${keyword}› has to be indented under it. Add spaces at the start of line ${errorLine.line}.`,
-  };
-  const [next] = takeLinesBelow(failure, errorLine, () => true).filter(
-    (line) => !line.isContinuation,
-  );
-  const indent = header.indent + getIndentUnit(source);
-  const isHeader = BLOCK_KEYWORD.test(errorLine.code);
-  const isOnlyLineWrong = next && next.indent.length > (isHeader ? indent : header.indent).length;
-  return [
-    ...(isOnlyLineWrong ? [[setIndent(errorLine, isHeader ? indent : next.indent)]] : []),
-    ...(errorLine.indent.length < header.indent.length && !isHeader
-      ? [[setIndent(errorLine, indent)]]
-      : []),
-    shiftLines(findUnindentedBody(failure, header), indent),
-    shiftLines(getBlock(failure, errorLine), indent),
-    undefined,
-  ].map((edits) => ({ ...diagnosis, edits }));
-}
 
 function diagnoseUnexpectedIndent(failure: SyntaxFailure): Diagnosis[] {
   const { errorLine } = failure;
@@ -104,6 +56,18 @@ function diagnoseUnexpectedIndent(failure: SyntaxFailure): Diagnosis[] {
   ];
 }
 
+/** The block depth of each line when a tab is `tabWidth` columns wide, as one comparable string. */
+function describeNesting(lines: CodeLine[], tabWidth: number): string {
+  let openWidths: number[] = [];
+  return lines
+    .map(({ indent }) => {
+      const width = indent.replaceAll("\t", " ".repeat(tabWidth)).length;
+      openWidths = [...openWidths.filter((openWidth) => openWidth < width), width];
+      return openWidths.length;
+    })
+    .join();
+}
+
 function diagnoseMixedTabs(failure: SyntaxFailure): Diagnosis[] {
   const lines = failure.lines.filter((line) => line.code !== "" && !line.isContinuation);
   const tabLines = lines.filter((line) => line.indent.includes("\t"));
@@ -118,12 +82,17 @@ function diagnoseMixedTabs(failure: SyntaxFailure): Diagnosis[] {
     text: "Some lines are indented with tabs and others with spaces. They look alike, but Python can't tell how they line up. Use spaces for all of them.",
     location: failure.errorLine,
   };
+  // The width of a tab decides which block its line joins, so widths that nest differently are rivals.
+  const widths = [Math.min(spaceWidth, 4), 4, 8];
+  const editLists = widths.map((width) =>
+    tabLines.map((line) => setIndent(line, line.indent.replaceAll("\t", " ".repeat(width)))),
+  );
+  const nestings = widths.map((width) => describeNesting(lines, width));
   return [
-    ...[Math.min(spaceWidth, 4), 4, 8].map((width) => ({
+    ...editLists.map((edits, index) => ({
       ...diagnosis,
-      edits: tabLines.map((line) =>
-        setIndent(line, line.indent.replaceAll("\t", " ".repeat(width))),
-      ),
+      edits,
+      rivalEdits: editLists.filter((_, other) => nestings[other] !== nestings[index]),
     })),
     ...(failure.message.includes("tabs") ? [diagnosis] : []),
   ];

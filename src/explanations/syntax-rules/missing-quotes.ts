@@ -79,7 +79,9 @@ function findStringEnds(failure: SyntaxFailure, before: string, content: string)
     : /(?:[,:]| ?\+| (?:or|and|in) .*?|\].*?)\s*f?["']$/.exec(content);
   const beforeKeyValue = /[{,]\s*$|^\s*$/.test(before) ? /:(?= ?[\d[{TF])/.exec(content) : null;
   const beforeBracket = before.endsWith("[") ? /\]/.exec(content) : null;
+  const beforeMethod = /\.(?:join|format)\(/.exec(content);
   return [
+    beforeMethod,
     beforeBracket,
     ...beforeVariable,
     beforeNextString,
@@ -109,11 +111,16 @@ export function diagnoseMissingQuote(failure: SyntaxFailure): Diagnosis[] {
   if (broken.isOpening) {
     const next = quotes[brokenIndex + 1];
     const content = line.text.slice(broken.index + 1, next && next.index + 1);
-    return findStringEnds(failure, before, content).map((end) => ({
-      cause: "missing-closing-quote",
-      text: `The text ${quoteCode(quote + content.slice(0, end))} starts with a quote but never ends. Add the closing quote ‹${quote}›.`,
-      edits: [insertAt(line.source, line.from + broken.index + 1 + end, quote)],
-    }));
+    return findStringEnds(failure, before, content).map((end) => {
+      const text = content.slice(0, end);
+      const to = line.from + broken.index + 1 + end;
+      const endsWithOtherQuote = /^[^"']*["']$/.test(text);
+      return {
+        cause: "missing-closing-quote",
+        text: `The text ${quoteCode(quote + text)} starts with a quote but never ends. Add the closing quote ‹${quote}›.`,
+        edits: [{ source: line.source, from: endsWithOtherQuote ? to - 1 : to, to, insert: quote }],
+      };
+    });
   }
   const searchFrom = (quotes[brokenIndex - 1]?.index ?? -1) + 1;
   const starts = [

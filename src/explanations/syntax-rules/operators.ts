@@ -1,4 +1,5 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
+import { getLineOffset, insertLineBefore, replaceRange } from "@/explanations/source/source-file";
 import {
   NAME,
   TARGET,
@@ -84,7 +85,7 @@ function diagnoseImplicitMultiplication(failure: SyntaxFailure): Diagnosis | und
         return isNameBound(failure, right) || /^\d/.test(right) ? `${left} * ${right}` : token;
       },
     );
-  if (code === statement.code || /\w\((?:[^()]*, ?)?\d+ /.test(statement.code)) {
+  if (code === statement.code || /\w\((?:[^()]*, ?)?[\d.]+ /.test(statement.code)) {
     return undefined;
   }
   return {
@@ -131,7 +132,36 @@ function diagnoseExpressionOverLines(failure: SyntaxFailure): Diagnosis | undefi
   };
 }
 
+function diagnoseTextAfterBackslash(failure: SyntaxFailure): Diagnosis | undefined {
+  const { source, errorLine, statement, message } = failure;
+  const { to } = errorLine;
+  const tail = source.content
+    .slice(to, getLineOffset(source, errorLine.line + 1))
+    .replace("\n", "");
+  if (!message.includes("line continuation") || !errorLine.code.endsWith("\\") || tail === "") {
+    return undefined;
+  }
+  const comment = tail.trim();
+  return {
+    cause: "text-after-backslash",
+    text: `A ‹\\› continues a line only when it is the very last character. ${comment ? "Move the comment above the statement." : "Remove the space after it."}`,
+    location: errorLine,
+    edits: [
+      replaceRange({ source, from: to, to: to + tail.length }, ""),
+      ...(comment ? [insertLineBefore(statement, comment)] : []),
+    ],
+  };
+}
+
 export const OPERATOR_RULES: SyntaxRule[] = [
+  diagnoseTextAfterBackslash,
+  createRewriteRule({
+    cause: "conditional-after-for",
+    pattern:
+      /\s(for .+? in .+?)\s+(if .+?\selse (?:[^()[\]{}]|\([^()]*\)|\[[^[\]]*\])+?)(?=\s*[\])}])/,
+    replacement: " $2 $1",
+    text: "An ‹if› after the ‹for› only filters items, so it can't have an ‹else›. To choose between two values, put ‹if … else …› before the ‹for›.",
+  }),
   createRewriteRule({
     cause: "wrong-comparison-operator",
     pattern: /===|!==|=\/=|=>|=<|=!|<>|~=/g,
@@ -201,7 +231,7 @@ export const OPERATOR_RULES: SyntaxRule[] = [
   createRewriteRule({
     cause: "escape-outside-string",
     message: /line continuation/,
-    pattern: /\\[nt]/g,
+    pattern: /\\[nt](?![^"']*["'][^"']*$)/g,
     replacement: '"$&"',
     text: (escape) => `‹${escape}› only works inside text, so it needs quotes around it.`,
   }),

@@ -102,13 +102,28 @@ function diagnoseUnterminatedString(failure: SyntaxFailure): Diagnosis[] {
   ];
 }
 
+/** The closing quotes open a new string, so Python can report the error many lines further down. */
+function diagnoseShortTripleQuotes({ source, errorLine }: SyntaxFailure): Diagnosis | undefined {
+  const match = /^([ \t]*)(["'])\2(?=[^"'\n].*\2{3}$)/m.exec(source.content);
+  const [, indent = "", quote = ""] = match ?? [];
+  return match && match.index <= errorLine.from
+    ? {
+        cause: "short-triple-quotes",
+        text: "Text that ends with three quotes has to start with three quotes too.",
+        edits: [insertAt(source, match.index + indent.length, quote)],
+      }
+    : undefined;
+}
+
 function diagnoseQuotesInString(failure: SyntaxFailure): Diagnosis[] {
   const line = getRawLine(failure);
   const match = /^([^"']*)(["'])(.*?)\2([^"'\s,+)](?:[^"']*[^"'\s,+(])?)\2(.*)\2([^"']*)$/.exec(
     line.text,
   );
   const [, before = "", quote = "", start = "", inner = "", end = "", after = ""] = match ?? [];
-  if (!match || isUnterminated(failure) || (!inner.includes(" ") && isNameBound(failure, inner))) {
+  const isVariable = !inner.includes(" ") && isNameBound(failure, inner);
+  // A quote in `start` ends a complete string, as in a dictionary with a colon missing.
+  if (!match || isUnterminated(failure) || isVariable || start.includes(quote)) {
     return [];
   }
   const content = `${start}${quote}${inner}${quote}${end}`;
@@ -169,6 +184,7 @@ function diagnoseFormatString(failure: SyntaxFailure): Diagnosis[] {
 export const QUOTE_RULES: SyntaxRule[] = [
   diagnoseBackslashEscape,
   diagnoseFormatString,
+  diagnoseShortTripleQuotes,
   diagnoseApostrophe,
   diagnoseTrailingBackslash,
   diagnoseMismatchedQuotes,

@@ -1,9 +1,7 @@
 import type { Diagnosis } from "@/explanations/diagnosis";
-import { getRangeText, insertAt, replaceRange } from "@/explanations/source/source-file";
-import { KEYWORDS } from "@/explanations/spelling";
+import { getRangeText, replaceRange } from "@/explanations/source/source-file";
 import { quoteCode } from "@/explanations/wording";
 import {
-  NAME,
   TARGET,
   buildPattern,
   createRewriteRule,
@@ -11,116 +9,8 @@ import {
   rewriteCode,
 } from "./syntax-failure";
 import type { SyntaxFailure, SyntaxRule } from "./syntax-failure";
+import { diagnoseMissingSeparator, fillGaps, findGaps } from "./adjacent-values";
 import { diagnoseUnquotedText, diagnoseProseLine } from "./unquoted-text";
-
-const TOKEN = buildPattern`[frb]?"[^"]*"|[frb]?'[^']*'|${NAME}|\d[\d.]*|[^\s\uE000-\uF8FF]`;
-
-interface Gap {
-  /** The index in the statement at which the first of two adjacent values ends. */
-  index: number;
-  nextIndex: number;
-  left: string;
-  right: string;
-  /** The innermost open bracket with the name before it, such as `print(`. */
-  enclosure: string;
-}
-
-/** Finds each pair of values with no operator or comma between them. */
-function findGaps(code: string): Gap[] {
-  const gaps: Gap[] = [];
-  const enclosures: string[] = [];
-  let left = "";
-  let index = 0;
-  for (const { 0: right, index: nextIndex } of code.matchAll(TOKEN)) {
-    const endsValue =
-      /[\w\u00C0-\uD7FF"')\]}]$/.test(left) && (!KEYWORDS.includes(left) || /^[A-Z]/.test(left));
-    const startsValue =
-      /^[\w\u00C0-\uD7FF"'{]/.test(right) && (!KEYWORDS.includes(right) || /^[A-Z]/.test(right));
-    const enclosure = enclosures.at(-1) ?? "";
-    const areStrings = /["']$/.test(left) && /["']$/.test(right);
-    const isNextKey = enclosure.endsWith("{") && /^\s*:/.test(code.slice(nextIndex + right.length));
-    if (endsValue && startsValue && (!areStrings || isNextKey)) {
-      gaps.push({ index, nextIndex, left, right, enclosure });
-    }
-    if (/^[([{]$/.test(right)) {
-      enclosures.push(left + right);
-    } else if (/^[)\]}]$/.test(right)) {
-      enclosures.pop();
-    }
-    left = right;
-    index = nextIndex + right.length;
-  }
-  return gaps;
-}
-
-function fillGaps(failure: SyntaxFailure, gaps: Gap[], separator: string): Diagnosis["edits"] {
-  const { source, statement } = failure;
-  return gaps.map((gap) =>
-    insertAt(
-      source,
-      statement.from + gap.index,
-      gap.index === gap.nextIndex ? `${separator} ` : separator,
-    ),
-  );
-}
-
-function diagnoseMissingSeparator(failure: SyntaxFailure): Diagnosis[] {
-  const { statement, unmask } = failure;
-  const gaps = findGaps(statement.code);
-  const [gap] = gaps;
-  if (!gap) {
-    return [];
-  }
-  const between = `between ${quoteCode(unmask(gap.left))} and ${quoteCode(unmask(gap.right))}`;
-  const comma = {
-    cause: "missing-comma",
-    text: `There is no comma ${between}. Add one to separate the items.`,
-    edits: fillGaps(failure, gaps, ","),
-  };
-  const plus = {
-    cause: "missing-plus",
-    text: `Nothing joins the pieces ${between}. Put a ‹+› there to join them.`,
-    edits: fillGaps(failure, gaps, " +"),
-  };
-  const touchesString = /["']$/.test(gap.left) || /["']$/.test(gap.right);
-  if (
-    gap.enclosure.endsWith("{") &&
-    /[{,]\s*$/.test(statement.code.slice(0, gap.index - gap.left.length)) &&
-    statement.code.includes(":")
-  ) {
-    const text = `There is no colon ${between}. In a dictionary, ‹:› joins each key to its value.`;
-    return [
-      { cause: "missing-dictionary-colon", text, edits: fillGaps(failure, gaps, ":") },
-      comma,
-    ];
-  }
-  if (
-    touchesString &&
-    (/^(input|write)\($/.test(gap.enclosure) ||
-      (gap.enclosure === "print(" && /^["'][.,:!?%]/.test(unmask(gap.right))) ||
-      (gap.enclosure === "print(" && statement.code.includes("+")) ||
-      (gap.enclosure === "" &&
-        /^return |^[^=]*=/.test(statement.code) &&
-        !/^(if|elif|while)\b/.test(statement.code)))
-  ) {
-    return [plus];
-  }
-  if (
-    gap.enclosure !== "" &&
-    (/[\w[{]\(?$/.test(gap.enclosure) || touchesString || statement.code.includes(","))
-  ) {
-    return [comma];
-  }
-  if (
-    /^(for|import|from|global|return)\b/.test(statement.code) &&
-    !touchesString &&
-    !/[-+*/]/.test(statement.code) &&
-    !statement.code.startsWith("return")
-  ) {
-    return [comma];
-  }
-  return [];
-}
 
 function diagnoseJoinedStatements(failure: SyntaxFailure): Diagnosis | undefined {
   const { statement } = failure;
@@ -229,6 +119,20 @@ export const SEPARATOR_RULES: SyntaxRule[] = [
     pattern: /(?<=[A-Za-z)\]"'])\.(?=$|[([.)])/g,
     replacement: "",
     text: "A dot has to be followed by a name, as in ‹word.upper()›. This one isn't, so remove it.",
+  }),
+  createRewriteRule({
+    cause: "missing-dictionary-colon",
+    message: /':' expected after dictionary key/,
+    pattern: /(?<=[{,]\s*)("[^"]*"|'[^']*')(?= +["'([])/,
+    replacement: "$1:",
+    text: (key) =>
+      `There is no colon after ${quoteCode(key)}. In a dictionary, ‹:› joins each key to its value.`,
+  }),
+  createRewriteRule({
+    cause: "missing-dot",
+    pattern: /(?<=["')])(?=(replace|join|format|split|upper|lower|strip)\()/g,
+    replacement: ".",
+    text: (_, method) => `‹${method}› is a method, so it needs a dot in front of it.`,
   }),
   createRewriteRule({
     cause: "from-without-import",

@@ -150,6 +150,10 @@ export function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
         ]
       : [];
   const isBlockLayout = last !== first && /[([{]$/.test(first.code) && !/^[)\]}]/.test(last.code);
+  // `a[i + b` can be `a[i] + b` or `a[i + b]`.
+  const isIndexAmbiguous = /^\w\[\w+ [-+*/%] [A-Za-z_]/.test(
+    masked.slice(innermostOffset - 1, first.to),
+  );
   const lastLineEnd = source.content.indexOf("\n", last.to);
   const edits = [
     ...[...innerEnds, ...(operatorIndex ? [operatorIndex] : [])].map((index) =>
@@ -158,7 +162,9 @@ export function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
     ...(isBlockLayout && lastLineEnd !== -1
       ? [insertAt(source, lastLineEnd, `\n${first.indent}${closers}`)]
       : []),
-    insertAt(source, last.to - (/[:;]$/.test(last.code) ? 1 : 0), closers),
+    ...(isIndexAmbiguous
+      ? []
+      : [insertAt(source, last.to - (/[:;]$/.test(last.code) ? 1 : 0), closers)]),
   ];
   return [
     ...edits.map((edit) => ({ ...diagnosis, edits: [edit] })),

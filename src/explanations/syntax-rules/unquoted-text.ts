@@ -22,7 +22,7 @@ export function diagnoseUnquotedText(failure: SyntaxFailure): Diagnosis | undefi
   if (
     !firstWord ||
     text.startsWith("'") ||
-    /[+=[\]]/.test(text) ||
+    /[+=[\]]|\w\((?!s\))/.test(text) ||
     unboundCount * 2 < words.length ||
     (isNameBound(failure, firstWord) && words.length < 3)
   ) {

@@ -118,8 +118,9 @@ def format_preview(value: Any, depth: int = 0) -> str:
 
 def summarize_scalar(value: Any) -> dict[str, Any]:
     summary: dict[str, Any] = {"type": get_type_name(value), "preview": format_preview(value)}
-    if type(value) is str:
+    if has_exact_type(value, (str, *COLLECTION_TYPES)):
         summary["length"] = len(value)
+    if type(value) is str:
         # Lone surrogates cannot be encoded on the way to the app.
         summary["text"] = value[:MAX_TEXT_LENGTH].encode("utf-8", "replace").decode()
     return summary
@@ -131,7 +132,6 @@ def summarize_value(value: Any) -> dict[str, Any]:
         summary["type"] = "type"
     if has_exact_type(value, COLLECTION_TYPES):
         items = take_items(value, MAX_SCANNED_ITEMS)
-        summary["length"] = len(value)
         summary["itemTypes"] = sorted({get_type_name(item) for item in items})
         item_count = MAX_KEYS if type(value) is dict else MAX_PREVIEW_ITEMS
         summary["items"] = [summarize_scalar(item) for item in items[:item_count]]

@@ -7,6 +7,7 @@ src/explanations/failure-facts.ts declares the schema.
 import builtins
 import sys
 from _collections_abc import Callable
+from _io import BufferedReader, FileIO, TextIOWrapper
 from typing import Any
 
 from _pynook.facts_expressions import summarize_expressions
@@ -15,6 +16,7 @@ from _pynook.facts_values import (
     ModuleType,
     get_class_field,
     get_static_attribute,
+    get_type_name,
     list_attributes,
     summarize_value,
     take_items,
@@ -23,6 +25,8 @@ from _pynook.facts_values import (
 MAX_FRAMES = 6
 MAX_VARIABLES = 200
 MAX_SOURCE_BYTES = 400_000
+MAX_DATA_FILES = 4
+MAX_DATA_FILE_CHARACTERS = 1000
 
 
 def get_error_field(error: BaseException, owner: type, name: str) -> Any:
@@ -138,16 +142,16 @@ def capture_attributes(failure: Failure) -> list[str]:
     return [] if owner is MISSING else list_attributes(owner)
 
 
-def capture_name_owners(failure: Failure) -> list[str]:
+def capture_name_owners(failure: Failure) -> list[dict[str, str]]:
     """Lists the modules in scope, and `self`, that have the undefined name as an attribute."""
     missing_name = get_error_field(failure.error, NameError, "name")
     if type(missing_name) is not str:
         return []
     owners = [
-        name
+        {"name": name, "memberType": get_type_name(member)}
         for name, value in get_variables(failure.project_entries[-1]).items()
         if (name == "self" or type(value) is ModuleType)
-        and get_static_attribute(value, missing_name) is not MISSING
+        and (member := get_static_attribute(value, missing_name)) is not MISSING
     ]
     return owners[:MAX_VARIABLES]
 
@@ -164,6 +168,25 @@ def capture_data_file_names(failure: Failure) -> list[str]:
     return sorted(sys.modules["posix"].listdir(failure.prefix))[:MAX_VARIABLES]
 
 
+def capture_data_file_starts(failure: Failure) -> list[list[str]]:
+    """Returns the first two lines of each data file that the program holds, open or closed."""
+    if not issubclass(type(failure.error), ValueError):
+        return []
+    paths = [
+        value.buffer.raw.name
+        for entry in failure.project_entries[-MAX_FRAMES:]
+        for value in get_variables(entry).values()
+        if type(value) is TextIOWrapper
+        and type(value.buffer) is BufferedReader
+        and type(value.buffer.raw) is FileIO
+    ]
+    starts: list[list[str]] = []
+    for path in [path for path in paths if type(path) is str][:MAX_DATA_FILES]:
+        with open(path, encoding="utf-8", errors="replace") as file:
+            starts.append(file.read(MAX_DATA_FILE_CHARACTERS).splitlines()[:2])
+    return starts
+
+
 CAPTURES: dict[str, Callable[[Failure], object]] = {
     "errorTypes": capture_error_types,
     "syntaxProblem": capture_syntax_problem,
@@ -175,6 +198,7 @@ CAPTURES: dict[str, Callable[[Failure], object]] = {
     "nameOwners": capture_name_owners,
     "missingKey": capture_missing_key,
     "directoryEntries": capture_data_file_names,
+    "dataFileStarts": capture_data_file_starts,
     "builtinNames": lambda _: [name for name in vars(builtins) if not name.startswith("_")][:300],
     "standardModules": lambda _: sorted(n for n in sys.stdlib_module_names if n[0] != "_"),
 }
