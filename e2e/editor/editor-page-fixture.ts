@@ -23,6 +23,7 @@ async function launchEditor(page: Page) {
   const session = createEditorSession({
     checkSyntax: async (source) => problemsBySource.get(source) ?? null,
     onSizeLimitReached: () => (refusals.count += 1),
+    mustRenewFocus: () => false,
   });
   let lastDelivery = Promise.resolve();
   let documentCount = 0;
