@@ -198,6 +198,14 @@
     show(rows, score)
   fixLine: 5
 
+- cause: undefined-variable
+  source: |
+    class Dog:
+        def bark(self):
+            pass
+    dog.bark()
+  fixLine: 4
+
 - cause: swapped-indexes
   source: |
     rows = [[1, 2, 3, 4], [5, 6, 7, 8]]

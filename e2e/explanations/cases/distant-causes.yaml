@@ -309,6 +309,46 @@
   fixedStdout: |
     [0, 1, 1]
 
+- cause: missing-comma
+  source: |
+    low high = 0, 9
+    print(low, high)
+  fixLine: 1
+  fixedStdout: |
+    0 9
+
+- cause: unexpected-indent
+  source: |
+    def check(n):
+        if n:
+            return 1
+        print("zero")
+            return 0
+    print(check(0))
+  fixLine: 5
+  fixedStdout: |
+    zero
+    0
+
+- cause: overindented-header
+  source: |
+    def main():
+        print("ok")
+
+        if __name__ == "__main__":
+        main()
+  fixLine: 4
+  fixedStdout: |
+    ok
+
+- cause: unclosed-bracket
+  source: |
+    parts = "a,b".replace(",", " ".split()
+    print(parts)
+  fixLine: 1
+  fixedStdout: |
+    ['a', 'b']
+
 - cause: empty-braces
   source: |
     pets = {}

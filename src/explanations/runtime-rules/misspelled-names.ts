@@ -80,7 +80,14 @@ export function diagnoseTypo(failure: RuntimeFailure): Diagnosis | undefined {
       ...variables,
       ...builtins,
     ]);
-  if (!candidate || areSeparateVariables(node, candidate)) {
+  // `dog.bark()` needs an object, so the class `Dog` is not what was meant.
+  const isClassOfObject =
+    asAttribute(node.parent) !== undefined &&
+    /^[a-z]/.test(name) &&
+    facts.variables.some(
+      ({ code, type }) => code === candidate && type === "type" && /^[A-Z]/.test(code),
+    );
+  if (!candidate || isClassOfObject || areSeparateVariables(node, candidate)) {
     return undefined;
   }
   const binding = getBindings(node.source, candidate).find(({ scope }) =>

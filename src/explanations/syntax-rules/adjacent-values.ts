@@ -105,7 +105,8 @@ function chooseValueSeparator(failure: SyntaxFailure, gap: Gap): Separator | und
   const { code } = failure.statement;
   const { enclosure, left, right } = gap;
   if (enclosure === "") {
-    return /^(for|import|from|global)\b/.test(code) && !/[-+*/]/.test(code) ? "," : undefined;
+    const listsNames = /^(for|import|from|global)\b/.test(code) && !/[-+*/]/.test(code);
+    return listsNames || /^\w+ \w+ ?=.*,/.test(code) ? "," : undefined;
   }
   if (isGroup(gap) && !code.includes(",")) {
     return undefined;

@@ -69,8 +69,11 @@ function diagnoseInvalidName(failure: SyntaxFailure): Diagnosis[] {
       failure.statement.code,
     )?.[1] ?? "";
   const words = name.split(/[ -]+/);
+  // In `low high = 0, 9` it is the comma between two names that is missing.
+  const isUnpacking = /^\w+ \w+ ?=[^(["']*,(?!\d{3})/.test(failure.statement.code);
   if (
     name.includes(" - ") ||
+    isUnpacking ||
     (failure.statement.code.startsWith("for ") && failure.masked.split(name).length === 2) ||
     words.some((word) => KEYWORDS.includes(word) && word === words[0]) ||
     /^[\d -]*$/.test(name) ||

@@ -79,7 +79,9 @@ function diagnoseMismatchedBracket(failure: SyntaxFailure): Diagnosis[] {
 
 /** Restores the bracket of a call such as `print"hi")`, `printtotal)` or `word.upper)`. */
 function insertCallOpener(failure: SyntaxFailure): string {
-  const ownNames = [...failure.masked.matchAll(/\bdef (\w+)\(/g)].map(([, name]) => name);
+  const ownNames = [...failure.masked.matchAll(/\b(?:def|class) (\w+)[(:]/g)].map(
+    ([, name]) => name,
+  );
   const callable = [
     "print",
     "input",

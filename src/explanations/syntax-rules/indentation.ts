@@ -33,6 +33,7 @@ function diagnoseUnexpectedIndent(failure: SyntaxFailure): Diagnosis[] {
     previous &&
     beforePrevious &&
     getOpenLines(failure, previous).some((line) => line.indent === errorLine.indent) &&
+    !/^(return|break|continue|raise)\b/.test(beforePrevious.code) &&
     previous.line === beforePrevious.line + 1 &&
     errorLine.line === previous.line + 1;
   const outdented = isPreviousOutdented

@@ -103,7 +103,11 @@ function mayFollowBody(failure: EmptyHeader): boolean {
 function proposeIndents(failure: EmptyHeader): Diagnosis[] {
   const { source, header, keyword, parents, errorLine, next } = failure;
   const unit = getIndentUnit(source);
-  const regularIndent = parents[0] ? parents[0].indent + unit : "";
+  const startsSection =
+    /^(if __name__|def )/.test(header.code) &&
+    parents[0]?.code.startsWith("class ") !== true &&
+    getLineText(source, header.line - 1).trim() === "";
+  const regularIndent = parents[0] && !startsSection ? parents[0].indent + unit : "";
   if (header.indent === regularIndent + unit && errorLine.indent === header.indent) {
     const text = `Line ${header.line} is indented as far as the code that belongs to it. Move this ‹${keyword}› one step to the left.`;
     return [{ cause: "overindented-header", text, edits: [setIndent(header, regularIndent)] }];

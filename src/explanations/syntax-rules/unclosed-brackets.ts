@@ -139,8 +139,8 @@ export function diagnoseUnclosedBracket(failure: SyntaxFailure): Diagnosis[] {
   };
   const operatorIndex = (
     opener === "["
-      ? /(?<=\w\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])|(?<=\w\[-?\d+)(?= [-+*/] \D)/
-      : /(?<=^with .*) as /
+      ? /(?<=[\w)\]]\[[^=<>\]]*?)\s*(?:[-+*/!]?=|[<>])|(?<=[\w)\]]\[-?\d+)(?= [-+*/] \D)/
+      : /(?<=^with .*) as |(?<=\.(?:replace|strip|join)\([^()]*["'])\.\w+\(/
   ).exec(first.code)?.index;
   const innerEnds =
     opener === "(" && !first.code.startsWith("def ")
