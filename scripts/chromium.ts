@@ -15,7 +15,9 @@ function findChromium(): string {
 }
 
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
+  // The memory tests call `gc` before they measure.
+  const args = ["--disable-gpu", "--disable-quic", "--js-flags=--expose-gc"];
+  return { executablePath: findChromium(), args };
 }
 
 export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
