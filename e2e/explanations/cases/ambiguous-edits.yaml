@@ -235,3 +235,49 @@
       Al,3
       4,4
   fixLine: 2
+
+- cause: text-passed-for-count
+  source: |
+    def draw(symbol, count):
+        for n in range(count):
+            print(n + 1, symbol)
+    draw(2, "star")
+  fixLine: 2
+
+- cause: record-as-arguments
+  source: |
+    scores = []
+    scores.append("Ana", 9)
+  fixLine: 2
+
+- cause: fewer-items-than-read
+  source: |
+    rows = [line.split(",") for line in ["Ana;9"]]
+    for row in rows:
+        print(row[0], row[1])
+  fixLine: 3
+
+- cause: split-blank-text
+  source: |
+    for line in ["a:1", ""]:
+        key, value = line.split(":")
+  fixLine: 2
+
+- cause: class-used-in-own-body
+  source: |
+    class Dog:
+        def bark(self):
+            print("Woof")
+        rex = Dog()
+  fixLine: 4
+
+- cause: incompatible-operands
+  source: |
+    class Ticket:
+        def __init__(self):
+            self.price = 4,
+    for ticket in [Ticket()]:
+        print(1 + ticket.price)
+  expectedSubstrings:
+    - (4,)
+  fixLine: 5

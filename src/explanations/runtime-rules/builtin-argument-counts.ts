@@ -30,6 +30,13 @@ export function diagnoseBuiltinArgumentCount(failure: RuntimeFailure): Diagnosis
       edits: [replaceRange({ ...first, to: last.to }, joined)],
     };
   }
+  const types = new Set(positional.map((argument) => getType(failure, argument)));
+  if (name === "append" && types.size > 1) {
+    return {
+      cause: "record-as-arguments",
+      text: `‹append()› takes one argument, but this call gives it ${positional.length}. To keep them together as one item, put another pair of brackets around them. To add each as its own item, give ‹extend()› a list.`,
+    };
+  }
   if (
     first &&
     second &&

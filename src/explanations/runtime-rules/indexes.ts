@@ -221,6 +221,14 @@ function diagnoseIndexOutOfRange(failure: IndexFailure): Diagnosis {
     };
   }
   const isOnePastEnd = length !== undefined && position === length;
+  // Subtracting 1 would read the same item twice.
+  const { container } = subscript;
+  if (isOnePastEnd && container.source.content.includes(`${container.text}[${length - 1}]`)) {
+    return {
+      cause: "fewer-items-than-read",
+      text: `${summary} Counting starts at 0. Check each position that you use, and that ${quoteCode(container.text)} gets all the items you expect.`,
+    };
+  }
   return {
     cause: isOnePastEnd ? "index-equals-length" : "index-out-of-range",
     text: `${summary} ${isOnePastEnd ? `Counting starts at 0, so the last one is at ‹[${length - 1}]›, or ‹[-1]›.` : "Check the position against ‹len()› before you use it."}`,

@@ -10,6 +10,7 @@ import {
 import { replaceRange } from "@/explanations/source/source-file";
 import {
   asAttribute,
+  findAncestor,
   asCall,
   containsRange,
   findCallOf,
@@ -186,6 +187,13 @@ function diagnoseRenamedVariable(failure: RuntimeFailure): Diagnosis | undefined
 function diagnoseUndefinedName({ node, facts }: RuntimeFailure): Diagnosis | undefined {
   if (node.kind !== "VariableName") {
     return undefined;
+  }
+  const enclosingClass = findAncestor(node, "ClassDefinition");
+  if (enclosingClass && getDefinitionName(enclosingClass) === node.text) {
+    return {
+      cause: "class-used-in-own-body",
+      text: `This line is indented inside the class ‹${node.text}›, which doesn't exist until its last line has run. Remove the indent from the lines that use the class.`,
+    };
   }
   if (findCallOf(node)) {
     const owner = getBindings(node.source, node.text).find(

@@ -40,6 +40,12 @@ function diagnoseUnpackCount(failure: RuntimeFailure): Diagnosis | undefined {
   );
   const count =
     actual === undefined ? "more values than that" : formatCount(Number(actual), "value");
+  if (text?.trim() === "") {
+    return {
+      cause: "split-blank-text",
+      text: `There are ${expected} names on the left of ‹=›, but the text is empty, as a blank line is. Skip empty text before you split it.`,
+    };
+  }
   return {
     cause: call?.name === "split" ? "split-part-count" : "unpack-count",
     text: `There are ${expected} names on the left of ‹=›, but the right side gives ${count}. ${call?.name === "split" ? `Check that ${text === undefined ? "the text" : quoteCode(text)} has ${expected} parts, and what separates them.` : "Use exactly one name for each value."}`,

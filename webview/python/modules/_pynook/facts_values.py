@@ -113,7 +113,8 @@ def format_preview(value: Any, depth: int = 0) -> str:
     if len(value) > MAX_PREVIEW_ITEMS:
         parts.append("…")
     opening, closing = BRACKETS[get_type_name(value)]
-    return opening + ", ".join(parts) + closing
+    trailing_comma = "," if type(value) is tuple and len(value) == 1 else ""
+    return opening + ", ".join(parts) + trailing_comma + closing
 
 
 def summarize_scalar(value: Any) -> dict[str, Any]:
