@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { useIsLandscape } from "@/components/ui/use-is-landscape";
 import { colors, fontSizes } from "@/styles/tokens";
 import type { EditorInput } from "./editor-session";
-import { FIRST_PAGE_KEYS, KEYS_PER_ROW, SECOND_PAGE_KEYS, type SymbolKey } from "./symbol-keys";
+import { arrangeKeys, FIRST_PAGE_KEYS, SECOND_PAGE_KEYS, type SymbolKey } from "./symbol-keys";
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 60;
@@ -19,7 +19,7 @@ interface SymbolBarProps {
 export function SymbolBar({ onInput, onFind }: SymbolBarProps): ReactNode {
   const [isSecondPage, setIsSecondPage] = useState(false);
   const keys = isSecondPage ? SECOND_PAGE_KEYS : FIRST_PAGE_KEYS;
-  const rows = useIsLandscape() ? [keys] : [keys.slice(0, KEYS_PER_ROW), keys.slice(KEYS_PER_ROW)];
+  const rows = arrangeKeys(keys, useIsLandscape() ? 1 : 2);
 
   function pressKey({ action }: SymbolKey): void {
     if (action.type === "switchPage") {

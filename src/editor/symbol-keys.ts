@@ -37,7 +37,7 @@ function createArrowKey(face: LucideIcon, label: string, command: EditorCommand)
   return { ...createCommandKey(face, label, command), repeatsWhenHeld: true };
 }
 
-export const KEYS_PER_ROW = 9;
+const KEYS_PER_ROW = 9;
 
 export const FIRST_PAGE_KEYS: SymbolKey[] = [
   createCommandKey("Tab", "Tab", "indent"),
@@ -80,3 +80,12 @@ export const SECOND_PAGE_KEYS: SymbolKey[] = [
   { label: "First keys", face: Ellipsis, action: { type: "switchPage" } },
   createCommandKey(KeyboardOff, "Hide keyboard", "blur"),
 ];
+
+/** A single row gathers each row's last key at its end, which puts Undo beside Redo. */
+export function arrangeKeys(keys: SymbolKey[], rowCount: 1 | 2): SymbolKey[][] {
+  const rows = [keys.slice(0, KEYS_PER_ROW), keys.slice(KEYS_PER_ROW)];
+  if (rowCount === 2) {
+    return rows;
+  }
+  return [[...rows.flatMap((row) => row.slice(0, -1)), ...rows.flatMap((row) => row.slice(-1))]];
+}

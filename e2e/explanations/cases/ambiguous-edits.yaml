@@ -271,7 +271,7 @@
         rex = Dog()
   fixLine: 4
 
-- cause: incompatible-operands
+- cause: operand-mismatch
   source: |
     class Ticket:
         def __init__(self):

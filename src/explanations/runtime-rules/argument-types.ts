@@ -10,7 +10,14 @@ import { asCall, asOperation, wrapInCall, wrapNodes } from "@/explanations/sourc
 import type { Call } from "@/explanations/source/syntax-tree";
 import { describeType, quoteCode } from "@/explanations/wording";
 import { convertToInteger } from "./index-types";
-import { describeValue, findOrigin, getGroups, getType, getValue, isNumberType } from "./runtime-failure";
+import {
+  describeValue,
+  findOrigin,
+  getGroups,
+  getType,
+  getValue,
+  isNumberType,
+} from "./runtime-failure";
 import type { RuntimeFailure, RuntimeRule } from "./runtime-failure";
 import { findTextOperands, isNumericText } from "./number-conversion";
 import { diagnoseTextAsNumber } from "./text-to-number";
@@ -25,7 +32,13 @@ function diagnoseIntegerArgument(failure: RuntimeFailure, call: Call): Diagnosis
   const isWord = type === "str" && !isNumericText(getValue(failure, argument)?.text ?? "0");
   const origin = findOrigin(failure, argument);
   const caller = asCall(origin.parent?.parent);
-  if (call.name === "range" && isWord && caller && origin !== argument && caller.positional.length > 1) {
+  if (
+    call.name === "range" &&
+    isWord &&
+    caller &&
+    origin !== argument &&
+    caller.positional.length > 1
+  ) {
     return {
       cause: "text-passed-for-count",
       text: `‹range()› needs a number, but ${describeValue(failure, argument, type)}. That value comes from the call on line ${origin.line}, so check the order of its arguments.`,
