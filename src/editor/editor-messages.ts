@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { syntaxProblemSchema } from "@/runner/syntax-problem-schema";
 
 const commandSchema = z.enum([
   "indent",
@@ -58,15 +59,7 @@ export const appMessageSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("syntaxChecked"),
     requestId: z.number(),
-    problem: z
-      .object({
-        message: z.string(),
-        line: z.number(),
-        column: z.number(),
-        endLine: z.number(),
-        endColumn: z.number(),
-      })
-      .nullable(),
+    problem: syntaxProblemSchema.nullable(),
   }),
 ]);
 

@@ -1,5 +1,6 @@
 // A namespace import lets esbuild leave the unused parts of Zod out of the page.
 import * as z from "zod";
+import { syntaxProblemSchema } from "./syntax-problem-schema";
 
 export const DEFAULT_CPU_TIMEOUT_MS = 30_000;
 
@@ -46,14 +47,6 @@ export const runEventSchema = z.discriminatedUnion("type", [
     failure: failureSchema.nullable(),
   }),
 ]);
-
-const syntaxProblemSchema = z.object({
-  message: z.string(),
-  line: z.number(),
-  column: z.number(),
-  endLine: z.number(),
-  endColumn: z.number(),
-});
 
 export const syntaxResultSchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("checked"), problem: syntaxProblemSchema.nullable() }),

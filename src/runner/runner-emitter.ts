@@ -1,5 +1,5 @@
 import mitt from "mitt";
-import type { PythonRunner, RunnerEvents, RunResult } from "./python-runner";
+import type { PythonRunner, RunnerEvents } from "./python-runner";
 
 export interface RunnerEmitter {
   emit: <Name extends keyof RunnerEvents>(eventName: Name, payload: RunnerEvents[Name]) => void;
@@ -15,18 +15,5 @@ export function createRunnerEmitter(): RunnerEmitter {
       emitter.on(eventName, listener);
       return () => emitter.off(eventName, listener);
     },
-  };
-}
-
-/** The result of a run that ended without a Python exception. */
-export function createPlainResult(status: RunResult["status"], durationMs: number): RunResult {
-  return {
-    status,
-    durationMs,
-    errorType: null,
-    errorMessage: null,
-    errorFile: null,
-    errorLine: null,
-    errorFacts: null,
   };
 }

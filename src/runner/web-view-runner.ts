@@ -1,4 +1,5 @@
 import { ActiveRun } from "./active-run";
+import { createPlainResult } from "./create-plain-result";
 import {
   DEFAULT_CPU_TIMEOUT_MS,
   pageMessageSchema,
@@ -15,7 +16,7 @@ import type {
   StdinProvider,
   SyntaxProblem,
 } from "./python-runner";
-import { createPlainResult, createRunnerEmitter } from "./runner-emitter";
+import { createRunnerEmitter } from "./runner-emitter";
 import { LOAD_FAILED_LINE, PAGE_TERMINATED_LINE } from "./system-lines";
 
 /** The view that holds the Python page. It reports to the runner's `handle…` methods. */

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createPlainResult } from "@/runner/runner-emitter";
+import { createPlainResult } from "@/runner/create-plain-result";
 import { createLine, toJsonLines } from "@test/drawing-fixtures";
 import { formatTraceLine, MAIN_FRAME } from "@test/trace-fixtures";
 import { getOutputTail, type Trace } from "./trace";

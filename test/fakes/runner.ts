@@ -1,3 +1,4 @@
+import { createPlainResult } from "@/runner/create-plain-result";
 import type {
   InputRequest,
   ProgramFile,
@@ -8,7 +9,7 @@ import type {
   StdinProvider,
   SyntaxProblem,
 } from "@/runner/python-runner";
-import { createPlainResult, createRunnerEmitter } from "@/runner/runner-emitter";
+import { createRunnerEmitter } from "@/runner/runner-emitter";
 
 type PayloadEventName = Exclude<keyof RunnerEvents, "start" | "inputRequest" | "done">;
 

@@ -1,7 +1,8 @@
 import { createFakeRunner } from "@test/fakes/runner";
 import { createPrintStep, DONE } from "@test/run-scripts";
 import { afterEach, expect, test, vi } from "vitest";
-import { createPlainResult, createRunnerEmitter } from "@/runner/runner-emitter";
+import { createPlainResult } from "@/runner/create-plain-result";
+import { createRunnerEmitter } from "@/runner/runner-emitter";
 import { checkChallenge, splitStdinLines, TEST_TIMEOUT_MS } from "./check-challenge";
 
 const tests = [

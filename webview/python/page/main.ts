@@ -11,7 +11,7 @@ import { loadRuntimeAssets } from "./runtime-assets";
 import { RunSupervisor } from "./run-supervisor";
 import { WorkerPool } from "./worker-pool";
 
-function send(message: PageMessage): void {
+function sendMessage(message: PageMessage): void {
   sendToApp(message);
 }
 
@@ -27,14 +27,14 @@ function detectInputChannel(): InputChannelName {
 const channelName = detectInputChannel();
 const pool = new WorkerPool({
   channelName,
-  onLoadFailure: () => send({ type: "loadFailed" }),
-  onUnstoppableWorker: () => send({ type: "reloadNeeded" }),
+  onLoadFailure: () => sendMessage({ type: "loadFailed" }),
+  onUnstoppableWorker: () => sendMessage({ type: "reloadNeeded" }),
 });
 let currentRun: { id: number; supervisor: RunSupervisor } | null = null;
 
 function checkSyntax(checkId: number, source: string): void {
   function sendResult(result: SyntaxResult): void {
-    send({ type: "syntaxResult", checkId, result });
+    sendMessage({ type: "syntaxResult", checkId, result });
   }
   const lease = pool.requestLease({
     onGrant: () => lease.post({ type: "checkSyntax", source }),
@@ -55,7 +55,7 @@ function handleAppMessage(message: AppMessage): void {
       pool,
       channelName,
       request: message.request,
-      sendEvents: (events) => send({ type: "events", runId: message.runId, events }),
+      sendEvents: (events) => sendMessage({ type: "events", runId: message.runId, events }),
     });
     currentRun = { id: message.runId, supervisor };
   } else if (currentRun?.id === message.runId) {
@@ -64,5 +64,5 @@ function handleAppMessage(message: AppMessage): void {
 }
 
 listenToApp((message) => handleAppMessage(appMessageSchema.parse(message)));
-addEventListener("DOMContentLoaded", () => send({ type: "listening" }));
+addEventListener("DOMContentLoaded", () => sendMessage({ type: "listening" }));
 pool.start(loadRuntimeAssets());

@@ -44,11 +44,10 @@ export function selectDataFiles(
 ): DataFileSelection {
   const keptFiles = new Map<string, Uint8Array>();
   const rejectedNames = new Map<WarningReason, string[]>();
-  function reject(reason: WarningReason, fileName: string): void {
-    rejectedNames
-      .set(reason, rejectedNames.get(reason) ?? [])
-      .get(reason)
-      ?.push(fileName);
+  function rejectFile(reason: WarningReason, fileName: string): void {
+    const fileNames = rejectedNames.get(reason) ?? [];
+    fileNames.push(fileName);
+    rejectedNames.set(reason, fileNames);
   }
 
   for (const [fileName, content] of sourceFiles) {
@@ -58,7 +57,7 @@ export function selectDataFiles(
       file.isOpenForWriting ||
       !areBytesEqual(file.closedContent, content)
     ) {
-      reject("source", fileName);
+      rejectFile("source", fileName);
     }
   }
 
@@ -70,11 +69,11 @@ export function selectDataFiles(
     }
     const isTooLarge = (file.closedContent?.length ?? 0) > MAX_DATA_FILE_BYTES;
     if (file.isOpenForWriting || isTooLarge) {
-      reject(file.isOpenForWriting ? "open" : "tooLarge", fileName);
+      rejectFile(file.isOpenForWriting ? "open" : "tooLarge", fileName);
     }
     const content = (isTooLarge ? null : file.closedContent) ?? previousFiles.get(fileName);
     if (content !== undefined && keptFiles.size === MAX_DATA_FILE_COUNT) {
-      reject("tooMany", fileName);
+      rejectFile("tooMany", fileName);
     } else if (content !== undefined) {
       keptFiles.set(fileName, content);
     }

@@ -10,7 +10,7 @@ const MAX_REUSABLE_MEMORY_BYTES = 64 * 1024 * 1024;
 
 let deliverLine: ((line: string | null) => void) | null = null;
 
-function post(message: WorkerMessage): void {
+function postToPage(message: WorkerMessage): void {
   self.postMessage(message);
 }
 
@@ -27,10 +27,10 @@ async function checkSyntax(interpreter: Interpreter, source: string): Promise<Sy
   }
 }
 
-function release(interpreter: Interpreter, isIntact: boolean): void {
+function releaseWorker(interpreter: Interpreter, isIntact: boolean): void {
   const isReusable = isIntact && interpreter.module.HEAPU8.length <= MAX_REUSABLE_MEMORY_BYTES;
   // The next command waits in the message queue until the reset is complete.
-  post({ type: "released", isReusable });
+  postToPage({ type: "released", isReusable });
   if (isReusable) {
     interpreter.reset();
   }
@@ -45,14 +45,17 @@ async function handleCommand(
     deliverLine?.(command.line);
   } else if (command.type === "preload") {
     await interpreter.preloadModules();
-    post({ type: "ready", snapshot: interpreter.snapshot });
+    postToPage({ type: "ready", snapshot: interpreter.snapshot });
   } else if (command.type === "checkSyntax") {
-    post({ type: "syntaxResult", result: await checkSyntax(interpreter, command.source) });
-    release(interpreter, true);
+    postToPage({ type: "syntaxResult", result: await checkSyntax(interpreter, command.source) });
+    releaseWorker(interpreter, true);
   } else if (command.type === "run") {
     const { request, lineBuffer } = command;
     const channel = createInputChannel(boot.channelName, { lineBuffer, receiveLine });
-    release(interpreter, await new Execution({ interpreter, request, channel, post }).run());
+    releaseWorker(
+      interpreter,
+      await new Execution({ interpreter, request, channel, post: postToPage }).run(),
+    );
   }
 }
 
@@ -65,7 +68,7 @@ async function bootInterpreter(boot: BootMessage): Promise<void> {
   self.onmessage = (event: MessageEvent<WorkerCommand>) => {
     handleCommand(interpreter, boot, event.data).catch(reportError);
   };
-  post({ type: "ready", snapshot: boot.snapshot === null ? interpreter.snapshot : null });
+  postToPage({ type: "ready", snapshot: boot.snapshot === null ? interpreter.snapshot : null });
 }
 
 // reportError raises the worker's `error` event on the page, which a rejection does not.
