@@ -31,4 +31,6 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   maxWorkers: 2,
   testTimeout: 120_000,
+  // A worker otherwise grows past 1 GB, and takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: "800MB",
 };

@@ -1,3 +1,4 @@
+import type { SourceLocation } from "@/code-view/source-location";
 import type { ProgramFile, PythonRunner, RunResult } from "@/runner/python-runner";
 import type { VerifiedDiagnosis } from "./diagnosis";
 import { parseFailureFacts } from "./failure-facts";
@@ -12,18 +13,13 @@ import type { SourceFile, SourceLocation } from "./source/source-file";
 import { diagnoseSyntaxError } from "./syntax-rules/diagnose-syntax-error";
 import { splitInlineCode } from "./wording";
 
-export interface CodeLocation {
-  fileName: string;
-  line: number;
-}
-
 export interface Explanation {
   /** The identifier of the recognised mistake, or null for a generic explanation. */
   cause: string | null;
   /** Inline code is written between ‹ and ›. */
   text: string;
   /** The line to change, which can be earlier than the failing line. */
-  location: CodeLocation | null;
+  location: SourceLocation | null;
   fix: Fix | null;
 }
 

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
+import type { SourceLocation } from "@/code-view/source-location";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -16,7 +17,7 @@ import { useIsPro } from "@/pro/entitlement-store";
 import type { ProgramFile, RunResult } from "@/runner/python-runner";
 import { useServices } from "@/services/services-context";
 import { colors, tints } from "@/styles/tokens";
-import { formatLocationCaption, isExplainable, type CodeLocation } from "./explain-run";
+import { formatLocationCaption, isExplainable } from "./explain-run";
 import { getExplanationStore, requestFix, type ApplyFixHandler } from "./explanation-store";
 import { FixDiff } from "./fix-diff";
 import { LockedCard } from "./locked-card";
@@ -26,7 +27,7 @@ interface ExplanationCardProps {
   /** The files as they were when the run began. */
   files: ProgramFile[];
   result: RunResult;
-  onGoToLine?: (location: CodeLocation) => void;
+  onGoToLine?: (location: SourceLocation) => void;
   /** Without it the fix is shown but cannot be applied, as in a lesson's read-only example. */
   onApplyFix?: ApplyFixHandler;
 }

@@ -5,17 +5,17 @@ import type { Services } from "@/services/services";
 import { useServices } from "@/services/services-context";
 import { storageKeys } from "@/storage/keys";
 import { getStorage } from "@/storage/storage";
-import { createStoredValue } from "@/storage/stored-value";
-import { type Activity, applyActivity, type Progress, progressSchema } from "./progress";
+import { createStoredValueFromRecords } from "@/storage/stored-value";
+import { type Activity, applyActivity, type Progress } from "./progress";
+import { createProgressRecords } from "./progress-records";
 
-export const getProgress = memoizeByServices((services) =>
-  createStoredValue({
-    storage: getStorage(services),
-    key: storageKeys.progress,
-    schema: progressSchema,
-    defaultValue: [],
-  }),
-);
+export const getProgress = memoizeByServices((services) => {
+  const storage = getStorage(services);
+  return createStoredValueFromRecords<Progress>(
+    { storage, key: storageKeys.progress, defaultValue: [] },
+    createProgressRecords(storage),
+  );
+});
 
 /** Re-renders only when the selection changes, as each keystroke in a challenge updates the store. */
 export function useProgress<Selection>(select: (progress: Progress) => Selection): Selection {

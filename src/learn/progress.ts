@@ -3,7 +3,7 @@ import { z } from "zod";
 /** In ascending order. An item's state never moves backwards. */
 const PROGRESS_STATES = ["notStarted", "viewed", "attempted", "solved"] as const;
 
-const progressEntrySchema = z.object({
+export const progressEntrySchema = z.object({
   itemId: z.string(),
   itemType: z.enum(["lesson", "challenge"]),
   state: z.enum(PROGRESS_STATES),

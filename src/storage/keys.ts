@@ -25,6 +25,10 @@ export function getContentKey(projectId: string, kind: ContentKind, fileId: stri
   return `${getProjectKey(projectId)}:${kind}:${fileId}`;
 }
 
+export function getChallengeCodeKey(challengeId: string): string {
+  return `${storageKeys.progress}:code:${challengeId}`;
+}
+
 /** `copyId` keeps a second damaged value of `key` from replacing the copy of the first. */
 export function getRecoveryKey(key: string, copyId: string): string {
   return `pynook:recovery:${key}:${copyId}`;

@@ -12,7 +12,7 @@ const WRITE_PROBLEM_MESSAGE =
   "Couldn't save your changes. Pynook will keep trying. Check that your phone has free space.";
 
 /** "invalid": the value failed validation. "failed": the store rejected, and may work later. */
-type ReadResult<Value> =
+export type ReadResult<Value> =
   | { status: "found"; value: Value }
   | { status: "missing" | "invalid" | "failed" };
 

@@ -1,10 +1,10 @@
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Storage } from "./storage";
+import type { ReadResult, Storage } from "./storage";
 
 type Transform<Value> = (value: Value) => Value;
 
-/** One JSON value that is kept in memory and saved under one key. */
+/** A value that is kept in memory and saved after each update. */
 export interface StoredValue<Value> {
   /** The state is the value itself: `defaultValue` until `load` resolves. */
   store: StoreApi<Value>;
@@ -24,12 +24,29 @@ interface StoredValueOptions<Value> {
   defaultValue: Value;
 }
 
+/** How a value is laid out in storage. */
+export interface ValueRecords<Value> {
+  read(): Promise<ReadResult<Value>>;
+  write(value: Value): Promise<void>;
+}
+
+/** Saves the value as JSON under `key`. */
 export function createStoredValue<Value>({
-  storage,
-  key,
   schema,
-  defaultValue,
+  ...options
 }: StoredValueOptions<Value>): StoredValue<Value> {
+  const { storage, key } = options;
+  return createStoredValueFromRecords(options, {
+    read: () => storage.read(key, schema),
+    write: (value) => storage.write(key, value),
+  });
+}
+
+/** For a value that spans several keys. `key` identifies its scheduled save. */
+export function createStoredValueFromRecords<Value>(
+  { storage, key, defaultValue }: Omit<StoredValueOptions<Value>, "schema">,
+  records: ValueRecords<Value>,
+): StoredValue<Value> {
   const store = createStore<Value>(() => defaultValue);
   const earlyTransforms: Transform<Value>[] = [];
   let isLoaded = false;
@@ -38,7 +55,7 @@ export function createStoredValue<Value>({
     if (isLoaded) {
       return true;
     }
-    const result = await storage.read(key, schema);
+    const result = await records.read();
     // A concurrent call may have finished first.
     if (isLoaded || result.status === "failed") {
       return isLoaded;
@@ -58,7 +75,7 @@ export function createStoredValue<Value>({
     if (!(await load())) {
       throw new Error(`Key ${key} could not be read, so it is not overwritten`);
     }
-    await storage.write(key, store.getState());
+    await records.write(store.getState());
   }
 
   function update(transform: Transform<Value>): void {

@@ -54,3 +54,9 @@ test.each([
   await storedValue.load();
   expect(storedValue.store.getState()).toMatchObject(storedValues[`pynook:v1:${name}`]);
 });
+
+test("loads the challenge code of schema version 1", async () => {
+  const progress = getProgress({ keyValueStore: createVersion1Store() });
+  await progress.load();
+  expect(progress.store.getState()[0].lastCode).toBe("print(1 + 2)");
+});
