@@ -1,4 +1,4 @@
-import type { SourceLocation, TextEdit } from "./source/source-file";
+import type { SourceLine, TextEdit } from "./source/source-file";
 
 /** What a rule concluded about a failure. */
 export interface Diagnosis {
@@ -11,7 +11,7 @@ export interface Diagnosis {
   /** Other readings of a syntax error. If one compiles to different code, no fix is offered. */
   rivalEdits?: TextEdit[][];
   /** The line to change. Defaults to the first edit's line, then to the failing line. */
-  location?: SourceLocation;
+  location?: SourceLine;
 }
 
 /** A diagnosis with the content of the edited file, once that is known to compile. */

@@ -9,7 +9,7 @@ import { GENERIC_TIMEOUT_TEXT, getGenericText } from "./generic-explanations";
 import { diagnoseRuntimeError } from "./runtime-rules/diagnose-runtime-error";
 import { diagnoseTimeout } from "./runtime-rules/endless-loops";
 import { applyEdits, createSourceFile, getLineNumber } from "./source/source-file";
-import type { SourceFile, SourceLocation } from "./source/source-file";
+import type { SourceFile, SourceLine } from "./source/source-file";
 import { diagnoseSyntaxError } from "./syntax-rules/diagnose-syntax-error";
 import { splitInlineCode } from "./wording";
 
@@ -70,7 +70,7 @@ async function diagnoseRun(
     : diagnosis;
 }
 
-function getDiagnosisLocation({ location, edits }: VerifiedDiagnosis): SourceLocation | undefined {
+function getDiagnosisLocation({ location, edits }: VerifiedDiagnosis): SourceLine | undefined {
   const edit = edits?.[0];
   return location ?? (edit && { source: edit.source, line: getLineNumber(edit.source, edit.from) });
 }

@@ -1,8 +1,8 @@
 import { getLineOffset, getLineText } from "./source-file";
-import type { SourceFile, SourceLocation, SourceRange } from "./source-file";
+import type { SourceFile, SourceLine, SourceRange } from "./source-file";
 
 /** The range covers the line's code, without indentation, comment and trailing space. */
-export interface CodeLine extends SourceRange, SourceLocation {
+export interface CodeLine extends SourceRange, SourceLine {
   /** The masked text of the range. */
   code: string;
   indent: string;

@@ -5,7 +5,7 @@ export interface SourceFile {
   lineOffsets: number[];
 }
 
-export interface SourceLocation {
+export interface SourceLine {
   source: SourceFile;
   line: number;
 }
@@ -50,7 +50,7 @@ export function getLineText(source: SourceFile, line: number): string {
   return text.replace(/\n$/, "");
 }
 
-export function getIndent({ source, line }: SourceLocation): string {
+export function getIndent({ source, line }: SourceLine): string {
   return /^[ \t]*/.exec(getLineText(source, line))?.[0] ?? "";
 }
 
@@ -86,12 +86,12 @@ export function insertAt(source: SourceFile, offset: number, insert: string): Te
   return { source, from: offset, to: offset, insert };
 }
 
-export function insertLineBefore(location: SourceLocation, code: string): TextEdit {
+export function insertLineBefore(location: SourceLine, code: string): TextEdit {
   const { source, line } = location;
   return insertAt(source, getLineOffset(source, line), `${getIndent(location)}${code}\n`);
 }
 
-export function setIndent(location: SourceLocation, indent: string): TextEdit {
+export function setIndent(location: SourceLine, indent: string): TextEdit {
   const from = getLineOffset(location.source, location.line);
   return { source: location.source, from, to: from + getIndent(location).length, insert: indent };
 }

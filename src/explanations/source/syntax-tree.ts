@@ -1,9 +1,9 @@
 import { parser } from "@lezer/python";
 import { getIndent, getLineNumber, getLineOffset, getLineText, insertAt } from "./source-file";
-import type { SourceFile, SourceLocation, SourceRange, TextEdit } from "./source-file";
+import type { SourceFile, SourceLine, SourceRange, TextEdit } from "./source-file";
 
 /** A node of the Lezer Python grammar. `kind` is its name there; comments are left out. */
-export interface CodeNode extends SourceRange, SourceLocation {
+export interface CodeNode extends SourceRange, SourceLine {
   kind: string;
   text: string;
   parent: CodeNode | undefined;
