@@ -66,13 +66,20 @@ export function IframeHost({ ref, page, mode, ...listeners }: WebViewHostProps):
   useEffect(() => {
     const abortController = new AbortController();
     const options = { signal: abortController.signal };
+    const terminationMessage = `terminate ${pageUrl}`;
     function forwardMessage(event: MessageEvent<string>): void {
       if (event.source === iframeRef.current?.contentWindow) {
         reportMessage(event.data);
+      } else if (event.data === terminationMessage) {
+        reportTermination();
       }
     }
+    // Queued behind the messages that the page has already sent, which outlive a WebView's process.
+    function queueTermination(): void {
+      window.postMessage(terminationMessage, "*");
+    }
     window.addEventListener("message", forwardMessage, options);
-    iframeRef.current?.addEventListener("terminate", () => reportTermination(), options);
+    iframeRef.current?.addEventListener("terminate", queueTermination, options);
     return () => abortController.abort();
   }, [pageUrl]);
 
